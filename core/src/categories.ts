@@ -1,0 +1,3 @@
+export const categoryIds = ['events', 'yard', 'moving', 'cleaning', 'assembly', 'repairs', 'other'] as const;
+
+export type CategoryId = (typeof categoryIds)[number];

@@ -1,0 +1,77 @@
+/** What a notification says, by kind. */
+export const events = {
+  matched: { title: 'New job near you', body: '{{name}} needs help with “{{title}}” for {{amount}}' },
+  helpersFound: { title: 'We found a helper', body: 'See who can help with “{{title}}”' },
+  message: {
+    title_one: '{{name}} sent a message',
+    title_other: '{{name}} sent {{count}} messages',
+    body: 'About “{{title}}”',
+  },
+  offered: { title: '{{name}} offered {{amount}}', body: 'See the offer for “{{title}}”' },
+  countered: {
+    title: '{{name}} suggests {{amount}}',
+    body: 'Accept it or offer another price for “{{title}}”',
+  },
+  counterAccepted: { title: '{{name}} agreed to {{amount}}', body: 'Fund “{{title}}” to book it' },
+  offerWithdrawn: { title: '{{name}} withdrew an offer', body: '“{{title}}” is still open' },
+  offerDeclined: { title: '{{name}} declined your offer', body: 'You can offer again for “{{title}}”' },
+  offerExpired: { title: 'An offer of {{amount}} expired', body: '“{{title}}” is still open' },
+  notChosen: { title: 'Another helper was booked', body: 'Thank you for offering on “{{title}}”' },
+  booked: { title: 'Booked with {{name}}', body: '{{amount}} is held for “{{title}}”' },
+  pinMoved: {
+    title: '{{name}} corrected the address',
+    body: 'Check the map before you leave for “{{title}}”',
+  },
+  timeProposed: { title: '{{name}} proposed another time', body: 'Accept or decline it for “{{title}}”' },
+  timeAccepted: { title: '{{name}} accepted the new time', body: '“{{title}}” has moved' },
+  timeDeclined: { title: '{{name}} declined the new time', body: '“{{title}}” stays as agreed' },
+  startsSoon: { title: 'Starting within the hour', body: '“{{title}}” with {{name}}' },
+  arrived: { title: '{{name}} has arrived', body: 'Ask for the door code for “{{title}}”' },
+  started: { title: '{{name}} has started', body: 'Tap Complete when “{{title}}” is done' },
+  workDone: { title: '{{name}} says the work is done', body: 'Check “{{title}}” and tap Complete to pay' },
+  completeReminder: {
+    title: 'Is the job done?',
+    body: 'Complete “{{title}}” or tell us of a problem, or it will complete by itself',
+  },
+  completed: { title: 'You earned {{amount}}', body: '“{{title}}” is complete' },
+  completedForYou: { title: 'Job completed', body: '{{name}} was paid {{amount}} for “{{title}}”' },
+  cancelled: { title: 'Job cancelled', body: '“{{title}}” will not go ahead' },
+  expired: { title: 'Request expired', body: 'Nobody was booked for “{{title}}” in time' },
+  refunded: {
+    title: '{{amount}} is being refunded',
+    body: 'The money for “{{title}}” goes back the way you paid',
+  },
+  moneyReturned: {
+    title: '{{amount}} is being returned',
+    body: 'It came late, twice or in the wrong amount for “{{title}}”, so it goes back the way you paid',
+  },
+  refundSent: { title: '{{amount}} was sent back', body: 'Your refund for “{{title}}” is with your bank' },
+  transferRejected: {
+    title: "We couldn't find your transfer",
+    body: 'Check the reference for “{{title}}” and send it again',
+  },
+  tipped: { title: '{{name}} tipped you {{amount}}', body: 'For “{{title}}”' },
+  reviewed: { title: '{{name}} left a review', body: 'See what they said about “{{title}}”' },
+  disputeOpened: {
+    title: '{{name}} reported a problem',
+    body: 'The money for “{{title}}” stays held while we look into it',
+  },
+  payoutSent: { title: '{{amount}} was paid out', body: 'It is on its way to your account' },
+  payoutFailed: {
+    title: "We couldn't pay out {{amount}}",
+    body: 'Check your payout details. The money is still yours and we will try again',
+  },
+  payoutChanged: {
+    title: 'Your payout details changed',
+    body: "If this wasn't you, change your password and contact us",
+  },
+  idChecked: { title: 'Your ID is checked', body: 'Customers now see a badge on your profile' },
+  idUnchecked: { title: 'Your ID badge was removed', body: 'Contact us to have your ID checked again' },
+  contentRemoved: { title: 'We removed something you posted', body: 'It broke the terms of use' },
+  reportClosed: { title: 'We looked into your report', body: 'Thank you for telling us' },
+  suspended: {
+    title: 'Your account is suspended',
+    body: "You can't sign in for now. Money that you are owed stays yours",
+  },
+  reinstated: { title: 'Your account is open again', body: 'You can sign in as before' },
+} as const;

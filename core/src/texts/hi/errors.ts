@@ -1,0 +1,38 @@
+import { limits } from '../../limits';
+import type { errors as english } from '../en/errors';
+import type { Translation } from '../languages';
+
+export const errors: Translation<typeof english> = {
+  invalidInput: 'आपकी लिखी कोई जानकारी सही नहीं है। जाँचकर फिर कोशिश करें',
+  notAPhoto: 'यह फ़ाइल ऐसी फ़ोटो नहीं है जिसे हम खोल सकें। JPEG, PNG या WebP चुनें',
+  signInRequired: 'कृपया फिर से साइन इन करें',
+  paymentRefused: 'भुगतान नहीं हुआ और आपके पैसे नहीं कटे। फिर कोशिश करें',
+  notAllowed: 'इस काम में यह कदम आपका नहीं है',
+  accountSuspended: 'यह खाता रोक दिया गया है। वजह जानने के लिए हमसे संपर्क करें',
+  notFound: 'यह हमें नहीं मिला। शायद इसे हटा दिया गया है',
+  outsideIndia: 'यह जगह भारत के बाहर है। काम का पता लिखकर खोजें',
+  wrongState: 'यह काम आगे बढ़ चुका है, इसलिए अब ऐसा नहीं हो सकता',
+  keyReused: 'यह पहले किसी और चीज़ के लिए भेजा जा चुका है। वापस जाकर फिर कोशिश करें',
+  earlierStepMissing: 'पहले पिछले चरण पूरे करें',
+  tooManyOpenRequests: `आपके ${limits.openRequestsPerCustomer} अनुरोध खुले हैं। नया डालने के लिए एक रद्द करें`,
+  tooManyOffers: 'इस अनुरोध पर बहुत मोलभाव हो चुका है। आखिरी दाम पर ही तय करें',
+  jobUnavailable: 'इस काम के लिए अब मददगार नहीं चाहिए',
+  threadClosed: 'यह चैट बंद हो चुकी है',
+  offerGone: 'यह ऑफ़र अब खुला नहीं है',
+  notAtJob: 'आपको काम की जगह पर होना चाहिए',
+  pinTooFar: `पिन ज़्यादा से ज़्यादा ${limits.pinCorrectionMetres / 1000} किमी खिसक सकता है। दूसरी जगह के लिए रद्द करके फिर से डालें`,
+  proposalGone: 'इस समय का सुझाव अब खुला नहीं है',
+  alreadyDisputed: 'हम इस काम की जाँच पहले से कर रहे हैं',
+  alreadyTipped: 'आप इस काम के लिए टिप दे चुके हैं',
+  alreadyReviewed: 'आप इस काम का रिव्यू लिख चुके हैं',
+  reviewLocked: 'रिव्यू सिर्फ़ पहले 7 दिनों में बदला जा सकता है',
+  hasLiveJobs: 'खाता मिटाने से पहले अपने बुक हुए काम पूरे करें या रद्द करें',
+  paymentsUnavailable: 'भुगतान की सुविधा अभी शुरू नहीं हुई है',
+  tooLarge: 'एक बार में इतना नहीं भेजा जा सकता',
+  photoTooLarge: `यह फ़ोटो बहुत बड़ी है। सीमा 50 मेगापिक्सल और ${limits.photoBytes / 2 ** 20} MB है`,
+  tooManyTries: 'बहुत बार कोशिश हो चुकी है। थोड़ा रुककर फिर करें',
+  unexpected: 'हमारी तरफ़ कुछ गड़बड़ हुई। फिर कोशिश करें',
+  unavailable: 'अभी Odd Jobs से संपर्क नहीं हो पाया। फिर कोशिश करें',
+  paymentTimedOut: 'भुगतान का जवाब आने में बहुत देर लगी। फिर कोशिश करें: पैसे दो बार नहीं कटेंगे',
+  storageFull: 'हम अभी फ़ोटो सेव नहीं कर पा रहे। बाद में कोशिश करें',
+};

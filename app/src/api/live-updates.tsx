@@ -1,0 +1,70 @@
+import { durationsMs } from '@oddjobs/core/limits';
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+  type PropsWithChildren,
+} from 'react';
+import { SWRConfig } from 'swr';
+import { isInForeground, watchForeground } from '../device/foreground';
+import { useOnline } from '../device/online';
+import { useApi } from './connection';
+import { openSocket, type ChannelEvent } from './socket';
+import { useReadRetries } from './use-read-retries';
+import { useRefresh } from './use-refresh';
+
+type Socket = ReturnType<typeof openSocket>;
+
+/** Null while the socket is down. */
+const SocketContext = createContext<Socket | null>(null);
+
+/** Keeps every read below it current: by the socket's events, or by polling while there is no socket. */
+export function LiveUpdates({ children }: PropsWithChildren) {
+  const { socket: settings } = useApi();
+  const refresh = useRefresh();
+  const online = useOnline();
+  const inForeground = useSyncExternalStore(watchForeground, isInForeground);
+  const [liveSocket, setLiveSocket] = useState<Socket | null>(null);
+
+  useEffect(() => {
+    if (!settings || !online || !inForeground) return;
+    const socket = openSocket({
+      ...settings,
+      onDown: () => setLiveSocket(null),
+      onEvent(event) {
+        if (event.type === 'ready') {
+          setLiveSocket(socket);
+          void refresh.everything();
+        } else if (event.type === 'notification' || event.type === 'changed') {
+          void (event.requestId ? refresh.request(event.requestId) : refresh.everything());
+        }
+      },
+    });
+    return () => socket.close();
+  }, [settings, online, inForeground, refresh]);
+
+  const onErrorRetry = useReadRetries();
+  const polling = useMemo(
+    () => ({ refreshInterval: liveSocket ? 0 : durationsMs.poll, onErrorRetry }),
+    [liveSocket, onErrorRetry],
+  );
+
+  return (
+    <SocketContext value={liveSocket}>
+      <SWRConfig value={polling}>{children}</SWRConfig>
+    </SocketContext>
+  );
+}
+
+/** Hears a thread's events. `subscribed` comes first and after each reconnect: catch up on it. */
+export function useChannel(channel: string | undefined, onEvent: (event: ChannelEvent) => void) {
+  const socket = use(SocketContext);
+  const tell = useEffectEvent(onEvent);
+  useEffect(() => {
+    if (channel) return socket?.subscribe(channel, (event) => tell(event));
+  }, [socket, channel]);
+}

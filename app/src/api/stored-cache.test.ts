@@ -1,0 +1,40 @@
+import { getJob } from '@oddjobs/core/api/jobs';
+import { searchPlaces } from '@oddjobs/core/api/places';
+import { expect, test } from 'vitest';
+import { keyOf } from './keys';
+import { createStoredCache, MOST_STORED_CHARACTERS, readStoredAnswers } from './stored-cache';
+
+function setUp(isSignedIn = () => true) {
+  const items = new Map();
+  const storage = {
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => items.set(key, value),
+  };
+  const device = { storage, appVersion: '1.0.0' };
+  return { device, cache: createStoredCache(device, new Map(), isSignedIn) };
+}
+
+const jobKey = (requestId) => keyOf(getJob, { params: { requestId } });
+
+test('keeps the answers used last that fit, and no searches or errors', async () => {
+  const { device, cache } = setUp();
+  const data = 'x'.repeat(MOST_STORED_CHARACTERS * 0.4);
+  for (const id of ['a', 'b', 'c', 'a']) cache.set(jobKey(id), { data, isValidating: true });
+  cache.set(jobKey('d'), { error: new Error('refused') });
+  cache.set(keyOf(searchPlaces, { query: { q: 'MG' } }), { data: [] });
+  cache.save();
+
+  expect([...(await readStoredAnswers(device))]).toEqual([
+    [jobKey('c'), { data }],
+    [jobKey('a'), { data }],
+  ]);
+  expect(await readStoredAnswers({ ...device, appVersion: '1.1.0' })).toEqual(new Map());
+});
+
+test('an answer that arrives after signing out is not stored', async () => {
+  const { device, cache } = setUp(() => false);
+  cache.set(jobKey('a'), { data: 'Flat 4' });
+  cache.save();
+
+  expect(await readStoredAnswers(device)).toEqual(new Map());
+});

@@ -1,0 +1,81 @@
+import type { InputArgument } from '@oddjobs/core/client';
+import type { Answer, Endpoint, Input } from '@oddjobs/core/endpoint';
+import { useMemo } from 'react';
+import useSWR, { type SWRConfiguration, type SWRResponse } from 'swr';
+import useSWRInfinite from 'swr/infinite';
+import type * as z from 'zod';
+import { useApi } from './connection';
+import { codeOf, isTemporary } from './failure';
+import { keyOf } from './keys';
+
+type Options = Pick<SWRConfiguration, 'keepPreviousData' | 'refreshInterval'>;
+
+type Arguments<E extends Endpoint> = keyof Input<E> extends never
+  ? [input?: null, options?: Options]
+  : [input: Input<E> | null, options?: Options];
+
+/** An earlier answer outlasts a failure to reach the server, but not a refusal. */
+function outcomeOf<Data>(read: Pick<SWRResponse<Data, unknown>, 'data' | 'error' | 'isLoading'>) {
+  const data = read.error && !isTemporary(read.error) ? undefined : read.data;
+  const error = data === undefined && read.error ? codeOf(read.error) : undefined;
+  return { data, error, loading: read.isLoading && data === undefined && !error };
+}
+
+/**
+ * Reads an endpoint: from the cache at once, then from the server. A null input reads nothing.
+ * At most one of `data`, `error` and `loading` is set.
+ */
+export function useRead<E extends Endpoint>(endpoint: E, ...[input, options]: Arguments<E>) {
+  const { call } = useApi();
+  const read = useSWR<Answer<E>, unknown>(
+    input === null ? null : keyOf(endpoint, input),
+    () => call(endpoint, ...([input] as InputArgument<E>)),
+    options,
+  );
+  const refresh = () => read.mutate();
+  return { ...outcomeOf(read), refresh };
+}
+
+interface Page<Item = { id: string }> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+type PagedEndpoint = Endpoint & { response: z.ZodType<unknown, Page> };
+
+type ItemOf<E extends Endpoint> = Answer<E> extends Page<infer Item> ? Item : never;
+
+/** Reads a list page by page. `firstPage` has whatever the answer holds besides its items. */
+export function usePagedRead<E extends PagedEndpoint>(
+  endpoint: E,
+  input: (Input<E> & { query: object }) | null,
+) {
+  type ThisPage = Answer<E> & Page<ItemOf<E>>;
+  const { call } = useApi();
+  const read = useSWRInfinite<ThisPage, unknown>(
+    (_, previous: ThisPage | null) =>
+      input && previous?.nextCursor !== null ? [keyOf(endpoint, input), previous?.nextCursor] : null,
+    ([, cursor]: [string, string?]) => {
+      const pageInput: unknown = { ...input, query: { ...input?.query, cursor } };
+      return call(endpoint, ...([pageInput] as InputArgument<E>)) as Promise<ThisPage>;
+    },
+    { revalidateAll: true },
+  );
+  const { data: pages, loading } = outcomeOf(read);
+  const pageCount = pages?.length ?? 0;
+  const hasMore = Boolean(pages?.at(-1)?.nextCursor);
+  const loadingMore = read.isValidating && hasMore && read.size > pageCount;
+
+  return {
+    loading,
+    error: read.error ? codeOf(read.error) : undefined,
+    items: useMemo(() => pages?.flatMap((page): ItemOf<E>[] => page.items), [pages]),
+    firstPage: pages?.[0],
+    hasMore,
+    loadingMore,
+    loadMore: () => {
+      if (hasMore && !loadingMore) void read.setSize(pageCount + 1);
+    },
+    refresh: () => read.mutate(),
+  };
+}

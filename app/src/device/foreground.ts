@@ -1,0 +1,8 @@
+import { AppState } from 'react-native';
+
+export const isInForeground = () => AppState.currentState !== 'background';
+
+export function watchForeground(listener: (inForeground: boolean) => void) {
+  const subscription = AppState.addEventListener('change', (state) => listener(state !== 'background'));
+  return () => subscription.remove();
+}

@@ -1,0 +1,21 @@
+import { Accuracy, getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
+import type { Position } from './device';
+
+const TIMEOUT_MS = 15_000;
+
+/** Without `maximumAge`, a browser answers with wherever it last was. */
+const fresh = { accuracy: Accuracy.High, maximumAge: 0 };
+
+export async function locate(): Promise<Position> {
+  try {
+    const { granted } = await requestForegroundPermissionsAsync();
+    if (!granted) return { outcome: 'denied' };
+
+    const timeout = new Promise<null>((resolve) => setTimeout(() => resolve(null), TIMEOUT_MS));
+    const fix = await Promise.race([getCurrentPositionAsync(fresh), timeout]);
+    if (!fix) return { outcome: 'timeout' };
+    return { outcome: 'found', point: { lat: fix.coords.latitude, lng: fix.coords.longitude } };
+  } catch {
+    return { outcome: 'unavailable' };
+  }
+}

@@ -1,0 +1,64 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { signIn as signInEndpoint } from '@oddjobs/core/api/accounts';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { showOnForm } from '../../api/use-write';
+import type { ScreenProps } from '../../navigation/routes';
+import { Button } from '../../ui/button';
+import { Link } from '../../ui/link';
+import { Screen } from '../../ui/screen';
+import { TextField } from '../../ui/text-field';
+import { useSignIn } from './data';
+import { WelcomeHeader, WelcomeTitle } from './welcome';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+  const { t } = useTranslation();
+  const form = useForm({
+    resolver: zodResolver(signInEndpoint.body),
+    defaultValues: { email: '', password: '' },
+  });
+  const signIn = useSignIn({ onError: showOnForm(form) });
+  const submit = form.handleSubmit((credentials) => signIn.run(credentials));
+
+  return (
+    <Screen
+      gap="lg"
+      header={<WelcomeHeader />}
+      footer={
+        <Button
+          label={t('accounts.signIn.title')}
+          loading={signIn.busy}
+          disabled={signIn.disabled}
+          onPress={submit}
+        />
+      }
+    >
+      <WelcomeTitle
+        title={t('accounts.signIn.title')}
+        question={t('accounts.signIn.newHere')}
+        link={{
+          label: t('accounts.create.title'),
+          onPress: () => navigation.navigate('CreateAccount', undefined, { pop: true }),
+        }}
+      />
+      <TextField
+        control={form.control}
+        name="email"
+        kind="email"
+        label={t('accounts.fields.email')}
+        onNext={() => form.setFocus('password')}
+      />
+      <TextField
+        control={form.control}
+        name="password"
+        kind="password"
+        label={t('accounts.fields.password')}
+        onDone={submit}
+      />
+      <Link
+        label={t('accounts.signIn.forgotPassword')}
+        onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,10 @@
+import type { Screens } from '../../navigation/routes';
+
+declare module '../../navigation/routes' {
+  interface RouteParams {
+    MakeOffer: { matchId: string };
+    OfferReview: { matchId: string };
+  }
+}
+
+export const offersScreens: Screens = {};

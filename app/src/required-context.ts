@@ -1,0 +1,14 @@
+import { createContext, use } from 'react';
+
+/** A context with no default value, and the hook that reads it. */
+export function requiredContext<Value>(name: string) {
+  const Context = createContext<Value | null>(null);
+
+  function useValue() {
+    const value = use(Context);
+    if (value === null) throw new Error(`No ${name} is provided above this component`);
+    return value;
+  }
+
+  return [Context, useValue] as const;
+}

@@ -1,0 +1,70 @@
+import { Image } from 'expo-image';
+import { createStore } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import type { Device } from '../device/device';
+import type { Session } from './session';
+
+const STORAGE_KEY = 'session';
+
+const signedOut = { token: null, userId: null, role: 'customer', isNewcomer: false } as const;
+
+async function eraseUserData({ tokenStore, storage, photos }: Device) {
+  const keys = (await storage.getAllKeys()).filter((key) => key !== STORAGE_KEY);
+  await Promise.all([
+    tokenStore.erase(),
+    ...keys.map((key) => storage.removeItem(key)),
+    Image.clearMemoryCache(),
+    Image.clearDiskCache(),
+  ]);
+  photos.discardAll();
+}
+
+const createSession = (device: Device) =>
+  createStore<Session>()(
+    persist(
+      (set): Session => ({
+        ...signedOut,
+        chosenLanguage: null,
+        hasSignedIn: false,
+        async signIn({ token, user }, options) {
+          await device.tokenStore.write(token);
+          set({
+            token,
+            userId: user.id,
+            role: user.isHelper ? 'helper' : 'customer',
+            hasSignedIn: true,
+            ...options,
+          });
+        },
+        async signOut() {
+          set(signedOut);
+          await eraseUserData(device);
+        },
+        setRole: (role) => void set({ role }),
+        chooseLanguage: (chosenLanguage) => void set({ chosenLanguage }),
+      }),
+      {
+        name: STORAGE_KEY,
+        storage: createJSONStorage(() => device.storage),
+        partialize: ({ userId, role, chosenLanguage, hasSignedIn }) => ({
+          userId,
+          role,
+          chosenLanguage,
+          hasSignedIn,
+        }),
+        skipHydration: true,
+      },
+    ),
+  );
+
+export async function restoreSession(device: Device) {
+  const session = createSession(device);
+  await session.persist.rehydrate();
+
+  // iOS keeps the secure store across a reinstall, so a token counts only beside this install's user id.
+  // Android can lose the key to its store, and the way out of that is to sign in again.
+  const token = session.getState().userId && (await device.tokenStore.read().catch(() => null));
+  if (token) session.setState({ token });
+  else void session.getState().signOut();
+  return session;
+}

@@ -1,0 +1,32 @@
+import type { User } from '@oddjobs/core/api/accounts';
+import type { Role } from '@oddjobs/core/job-flow';
+import type { Language } from '@oddjobs/core/texts/languages';
+import { useStore, type StoreApi } from 'zustand';
+import { useDevice } from '../device/device';
+import { requiredContext } from '../required-context';
+
+export interface Session {
+  token: string | null;
+  userId: string | null;
+  role: Role;
+  /** Null while the app follows the phone. */
+  chosenLanguage: Language | null;
+  /** Whether anyone has ever signed in on this install. */
+  hasSignedIn: boolean;
+  /** The account was created since the app started. */
+  isNewcomer: boolean;
+  signIn: (answer: { token: string; user: User }, options?: { isNewcomer: boolean }) => Promise<void>;
+  /** Forgets the user on this phone. It does not tell the server. */
+  signOut: () => Promise<void>;
+  setRole: (role: Role) => void;
+  chooseLanguage: (language: Language) => void;
+}
+
+export const [SessionContext, useSessionStore] = requiredContext<StoreApi<Session>>('Session');
+
+export const useSession = <Part>(select: (session: Session) => Part) => useStore(useSessionStore(), select);
+
+export function useLanguage() {
+  const device = useDevice();
+  return useSession((session) => session.chosenLanguage) ?? device.language();
+}

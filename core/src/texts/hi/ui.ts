@@ -1,4 +1,42 @@
 import type { ui as english } from '../en/ui';
 import type { Translation } from '../languages';
 
-export const ui: Translation<typeof english> = {};
+export const ui: Translation<typeof english> = {
+  loading: 'लोड हो रहा है',
+  loadFailed: 'यह लोड नहीं हो पाया',
+  showMore: 'और दिखाएँ',
+  optional: 'ज़रूरी नहीं',
+  showPassword: 'पासवर्ड दिखाएँ',
+  hidePassword: 'पासवर्ड छिपाएँ',
+  decrease: '{{label}} घटाएँ',
+  increase: '{{label}} बढ़ाएँ',
+  step: '{{total}} में से चरण {{step}}',
+  withNew_one: '{{label}}, {{count}} नया',
+  withNew_other: '{{label}}, {{count}} नए',
+  stars_one: '{{count}} स्टार',
+  stars_other: '{{count}} स्टार',
+  rated: '5 में से {{stars}} स्टार',
+  rating_one: '5 में से {{stars}} स्टार, {{count}} रिव्यू से',
+  rating_other: '5 में से {{stars}} स्टार, {{count}} रिव्यू से',
+  unrated: 'नए',
+  total: 'कुल',
+  photoFailed: 'फ़ोटो लोड नहीं हुई',
+  reloadPhoto: '{{label}} लोड नहीं हुई। फिर लोड करें',
+  photoPosition: '{{total}} में से फ़ोटो {{position}}',
+  previousPhoto: 'पिछली फ़ोटो',
+  nextPhoto: 'अगली फ़ोटो',
+  today: 'आज',
+  yesterday: 'बीता कल',
+  tomorrow: 'कल ({{date}})',
+  justNow: 'अभी-अभी',
+  minutesAgo: '{{minutes}} मिनट पहले',
+  hoursAgo_one: '{{count}} घंटा पहले',
+  hoursAgo_other: '{{count}} घंटे पहले',
+  underOneKm: '1 किमी से कम',
+  clock: {
+    morning: 'सुबह {{time}}',
+    afternoon: 'दोपहर {{time}}',
+    evening: 'शाम {{time}}',
+    night: 'रात {{time}}',
+  },
+};

@@ -1,0 +1,98 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BorderStrip } from './art/border-strip';
+import { IconButton } from './icon-button';
+import { Row, Stack } from './layout';
+import { MOST_FIXED_TEXT_SCALE, Text } from './text';
+import { space, useTheme } from './theme';
+
+interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  onBack?: () => void;
+  /** Before the title: an Avatar or the Logo. */
+  leading?: ReactNode;
+  /** After the title: IconButtons or a Link. */
+  actions?: ReactNode;
+}
+
+function Bar({ title, subtitle, onBack, leading, actions, onCloth }: HeaderProps & { onCloth?: boolean }) {
+  const { t } = useTranslation();
+  return (
+    <Row gap="none" padding="xs" style={styles.bar}>
+      {onBack && (
+        <IconButton
+          icon={ArrowLeft}
+          label={t('common.back')}
+          variant={onCloth ? 'onCloth' : 'plain'}
+          onPress={onBack}
+        />
+      )}
+      <Row grow gap="md" style={{ paddingLeft: onBack ? space.xs : space.md, paddingRight: space.sm }}>
+        {leading}
+        <Stack grow>
+          <Text
+            heading={1}
+            variant={onBack && !onCloth ? 'heading' : 'title'}
+            tone={onCloth ? 'onCloth' : 'ink'}
+            maxFontSizeMultiplier={MOST_FIXED_TEXT_SCALE}
+          >
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text
+              variant="small"
+              tone={onCloth ? 'onCloth' : 'inkSoft'}
+              maxFontSizeMultiplier={MOST_FIXED_TEXT_SCALE}
+            >
+              {subtitle}
+            </Text>
+          ) : null}
+        </Stack>
+      </Row>
+      {actions}
+    </Row>
+  );
+}
+
+export function Header(props: HeaderProps) {
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={{ paddingTop: top, borderBottomWidth: 1, borderColor: colors.line }}>
+      <Bar {...props} />
+    </View>
+  );
+}
+
+/** The indigo header of Home and the sign-in screens. Its children take the `onCloth` tone. */
+export function ClothHeader({ children, ...props }: HeaderProps & { children?: ReactNode }) {
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const underStatusBar = useIsFocused() && top > 0;
+  return (
+    <Stack
+      gap="md"
+      style={{ paddingTop: top + space.md, paddingBottom: space.sm, backgroundColor: colors.cloth }}
+    >
+      {underStatusBar && <StatusBar style="light" />}
+      <Bar {...props} onCloth />
+      {children ? (
+        <Stack gap="sm" style={styles.extra}>
+          {children}
+        </Stack>
+      ) : null}
+      <BorderStrip onCloth />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { minHeight: 56 },
+  extra: { paddingHorizontal: space.lg },
+});

@@ -1,0 +1,37 @@
+import { createContext, useCallback, useRef, type ReactNode } from 'react';
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { space } from './theme';
+import { useRefreshControl } from './use-refresh-control';
+
+/** Scrolls the nearest screen or sheet to one of its views. */
+export const RevealContext = createContext<((view: View) => void) | null>(null);
+
+interface ScrollerProps {
+  children: ReactNode;
+  contentStyle: StyleProp<ViewStyle>;
+  onRefresh?: () => unknown;
+}
+
+export function Scroller({ children, contentStyle, onRefresh }: ScrollerProps) {
+  const scroll = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const refreshControl = useRefreshControl(onRefresh);
+  const reveal = useCallback((view: View) => {
+    if (!content.current) return;
+    view.measureLayout(content.current, (_left, top) => scroll.current?.scrollTo({ y: top - space.lg }));
+  }, []);
+
+  return (
+    <ScrollView
+      ref={scroll}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      contentContainerStyle={{ flexGrow: 1 }}
+    >
+      <View ref={content} collapsable={false} style={[{ flexGrow: 1 }, contentStyle]}>
+        <RevealContext value={reveal}>{children}</RevealContext>
+      </View>
+    </ScrollView>
+  );
+}

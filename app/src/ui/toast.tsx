@@ -1,0 +1,76 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { Notice } from './notice';
+import { overlayShadow, radius, space, TARGET, useTheme } from './theme';
+
+interface Note {
+  tone: 'good' | 'danger';
+  message: string;
+  durationMs: number;
+  onRetry?: () => unknown;
+}
+
+let showing: Note | undefined;
+
+function show(note: Note) {
+  showing = note;
+  Toast.show({
+    type: 'note',
+    props: note,
+    visibilityTime: note.durationMs,
+    onHide: () => (showing = undefined),
+  });
+}
+
+export const showToast = {
+  success: (message: string) => show({ tone: 'good', message, durationMs: 3500 }),
+  error: (message: string, onRetry?: () => unknown) =>
+    show({ tone: 'danger', message, onRetry, durationMs: onRetry ? 10_000 : 6000 }),
+};
+
+function ToastCard({ tone, message, onRetry }: Note) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  function retry() {
+    Toast.hide();
+    onRetry?.();
+  }
+
+  return (
+    <View style={[styles.card, { borderColor: colors[tone] }]}>
+      <Notice
+        announce
+        tone={tone}
+        message={message}
+        action={onRetry && { label: t('common.retry'), onPress: retry }}
+      />
+    </View>
+  );
+}
+
+const config: ToastConfig = {
+  // The library only moves a hidden toast off the screen, where screen readers would still find it.
+  note: ({ isVisible, props }: ToastConfigParams<Note>) => isVisible && <ToastCard {...props} />,
+};
+
+/** Goes last in the app's root. A Modal covers that one, so each Modal hosts another. */
+export function ToastHost() {
+  const { top } = useSafeAreaInsets();
+  // A closing sheet hands its toast on to the host beneath it.
+  useEffect(() => () => showing && show(showing), []);
+  return <Toast config={config} topOffset={top + TARGET + space.md} type="note" />;
+}
+
+const styles = StyleSheet.create({
+  card: {
+    alignSelf: 'stretch',
+    marginHorizontal: space.lg,
+    borderWidth: 1,
+    borderRadius: radius.panel + 1,
+    boxShadow: overlayShadow,
+  },
+});

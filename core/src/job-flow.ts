@@ -54,3 +54,5 @@ export const can = (actor: Actor, action: Action, status: Status) =>
   findStep(actor, action, status) !== undefined;
 
 export const isLive = (status: Status) => liveStatuses.some((live) => live === status);
+
+export const otherRole = (role: Role): Role => (role === 'customer' ? 'helper' : 'customer');

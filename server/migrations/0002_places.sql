@@ -36,7 +36,7 @@ create table place_keys (
 
 create index place_keys_by_key on place_keys (key);
 create index urban_keys_by_key on place_keys (key) where urban;
-create index urban_keys_by_consonants on place_keys (translate(key, 'aeiou', '')) where urban;
+create index urban_keys_by_consonants on place_keys (translate(key, 'aeiouh', '')) where urban;
 create index urban_keys_by_trigrams on place_keys using gin (key gin_trgm_ops) with (fastupdate = off) where urban;
 
 -- Until pg_trgm is loaded into the session, only a superuser may name its setting.

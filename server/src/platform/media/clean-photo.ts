@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import { rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { Readable } from 'node:stream';
+import { refuse } from '@oddjobs/core/errors';
+import { limits } from '@oddjobs/core/limits';
+import pLimit from 'p-limit';
+import sharp from 'sharp';
+
+// Only the decoders of formats that phones produce ever see a user's bytes.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({ operation: ['Jpeg', 'Png', 'Webp', 'Heif'].map((format) => `VipsForeignLoad${format}`) });
+sharp.cache(false);
+
+/** A large photo takes much memory to decode, so uploads wait on disk and take turns. */
+const inTurn = pLimit(1);
+
+const toJpeg = (source: string | Buffer, edge: number) =>
+  sharp(source, { failOn: 'truncated', autoOrient: true })
+    .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg()
+    .toBuffer();
+
+async function reencode(file: string) {
+  const unreadable = () => refuse('notAPhoto');
+  const { width, height } = await sharp(file, { limitInputPixels: false }).metadata().catch(unreadable);
+  if (width * height > limits.photoPixels) refuse('photoTooLarge');
+  const full = await inTurn(() => toJpeg(file, limits.photoEdgePixels)).catch(unreadable);
+  return { full, thumbnail: await toJpeg(full, limits.thumbnailEdgePixels) };
+}
+
+async function* withinLimit(upload: Readable) {
+  let bytes = 0;
+  // Destroying the upload would close the connection before the refusal is sent.
+  for await (const chunk of upload.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
+    bytes += chunk.length;
+    yield bytes > limits.photoBytes ? refuse('photoTooLarge') : chunk;
+  }
+}
+
+/** Decodes an upload and encodes it afresh: upright, within the size limits, and with no metadata. */
+export async function cleanPhoto(upload: Readable) {
+  const file = join(tmpdir(), `oddjobs-upload-${randomUUID()}`);
+  try {
+    await writeFile(file, withinLimit(upload), { mode: 0o600 });
+    return await reencode(file);
+  } finally {
+    await rm(file, { force: true });
+  }
+}

@@ -1,0 +1,3 @@
+import { randomInt } from 'node:crypto';
+
+export const randomDigits = (count: number) => String(randomInt(10 ** count)).padStart(count, '0');

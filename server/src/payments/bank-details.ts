@@ -1,0 +1,32 @@
+import type { BankDetails } from '@oddjobs/core/fields/bank';
+import type { Cipher } from '../platform/cipher';
+import type { InTransaction } from '../platform/transaction';
+
+/** A transaction that can also seal bank details. */
+export type Books = InTransaction & { cipher: Cipher };
+
+export const sealBankDetails = (cipher: Cipher, details: BankDetails) => cipher.seal(JSON.stringify(details));
+
+/** Enough for the owner to recognise the account, and too little to use it. */
+const mask = (details: BankDetails) =>
+  details.method === 'upi'
+    ? details.upiId.replace(/(?<=^.{1,2})[^@]+@/, '••••@')
+    : `${details.ifsc.slice(0, 4)} ••••${details.accountNumber.slice(-4)}`;
+
+export interface NewPayoutAccount {
+  userId: string;
+  key: string;
+  details: BankDetails;
+}
+
+export const createPayoutAccount = ({ db, cipher, now }: Books, { details, ...owner }: NewPayoutAccount) =>
+  db
+    .insertInto('payoutAccounts')
+    .values({
+      ...owner,
+      detailsEncrypted: sealBankDetails(cipher, details),
+      masked: mask(details),
+      createdAt: now,
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();

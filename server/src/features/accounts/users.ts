@@ -1,0 +1,36 @@
+import { refuse } from '@oddjobs/core/errors';
+import type { Tx } from '../../context';
+import type { Database } from '../../platform/database/database';
+import { prepared, type Slots } from '../../platform/database/prepared';
+
+const userById = prepared((db, $: Slots<{ userId: string }>) =>
+  db.selectFrom('users').selectAll().where('id', '=', $.userId),
+);
+
+export async function findUser(db: Database, userId: string) {
+  const [user] = await userById(db, { userId });
+  return user ?? refuse('notFound');
+}
+
+export const findUserByEmail = (db: Database, email: string) =>
+  db
+    .selectFrom('users')
+    .selectAll()
+    .where('email', '=', email)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirst();
+
+/**
+ * Makes a user's own writes take turns, so that none slips in behind their deletion or suspension.
+ * Take it before any request's lock.
+ */
+export async function lockUser({ db }: Tx, userId: string) {
+  const user = await db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  if (user.deletedAt) refuse('signInRequired');
+  return user.suspendedAt ? refuse('accountSuspended') : user;
+}

@@ -1,0 +1,84 @@
+import type { TaskList } from 'graphile-worker';
+import type { Context, Feature, Parts } from './context';
+import { accounts } from './features/accounts/feature';
+import { admitUser } from './features/accounts/sessions';
+import { chat } from './features/chat/feature';
+import { diagnostics } from './features/diagnostics/feature';
+import { helpers } from './features/helpers/feature';
+import { jobs } from './features/jobs/feature';
+import { matching } from './features/matching/feature';
+import { notifications } from './features/notifications/feature';
+import { offers } from './features/offers/feature';
+import { personalData } from './features/personal-data/feature';
+import { photos } from './features/photos/feature';
+import { places } from './features/places/feature';
+import { requests } from './features/requests/feature';
+import { reviews } from './features/reviews/feature';
+import { safety } from './features/safety/feature';
+import { openDatabase } from './platform/database/database';
+import { createRoute } from './platform/http/api';
+import { serveHealth } from './platform/http/health';
+import { createHttpServer } from './platform/http/http-server';
+import { createNudge, startWorker } from './platform/queue';
+import { createRateLimits } from './platform/rate-limits';
+import { openSignals } from './platform/signals';
+
+/** In the order of a job's life. Each calls only those before it. */
+const features: Feature[] = [
+  diagnostics,
+  places,
+  notifications,
+  photos,
+  accounts,
+  helpers,
+  requests,
+  matching,
+  chat,
+  offers,
+  jobs,
+  reviews,
+  safety,
+  personalData,
+];
+
+/** Last feature first: a job expires before it is matched again, and what that leaves to push or erase follows. */
+async function sweep(context: Context) {
+  for (const run of features.toReversed().flatMap((feature) => feature.sweeps ?? [])) {
+    await run(context).catch((err: unknown) => context.log.error({ err }, 'A sweep failed'));
+  }
+}
+
+function taskList(context: Context) {
+  const tasks: TaskList = { sweep: () => sweep(context) };
+  for (const [name, run] of features.flatMap((feature) => Object.entries(feature.tasks ?? {}))) {
+    tasks[name] = (payload) => run(context, payload as never);
+  }
+  return tasks;
+}
+
+export type Server = Awaited<ReturnType<typeof buildServer>>;
+
+/** Builds the server on a prepared database. `http.listen()` opens it, and `http.close()` ends all of it. */
+export async function buildServer({ database, http: httpSettings, ...parts }: Parts) {
+  const { log } = parts;
+  const { db, pool } = openDatabase(database);
+  const signals = await openSignals(database, log);
+  const rates = createRateLimits(pool);
+  const context: Context = { ...parts, db, rates, signals, nudgePushes: createNudge(db, 'sendPushes', log) };
+
+  const http = await createHttpServer(httpSettings, log);
+  const route = createRoute(http, {
+    admitUser: (token) => admitUser(context, token),
+    admitPublicWrite: (address) => rates.count('publicWritesByAddress', address),
+  });
+  serveHealth(http, db);
+  for (const feature of features) feature.routes?.(route, context, http);
+
+  const stopWorker = await startWorker(database, taskList(context), log);
+  http.addHook('onClose', async () => {
+    await stopWorker();
+    await signals.close();
+    await pool.end();
+  });
+  return { http, route, context, sweep: () => sweep(context) };
+}

@@ -1,0 +1,33 @@
+import * as z from 'zod';
+
+const list = z.string().transform((value) => value.split(',').map((item) => item.trim()));
+
+const count = z.coerce.number().int().min(0);
+
+const schema = z.object({
+  DATABASE_URL: z.url('Set it to postgres://user:password@host:5432/database'),
+  DATABASE_POOL_SIZE: count.min(4).default(10),
+  DATABASE_TIMEOUT_MS: count.default(5000),
+  ENCRYPTION_KEY: z
+    .string('Set it to the output of `openssl rand -hex 32`')
+    .regex(/^[\da-f]{64}$/i)
+    .transform((hex) => Buffer.from(hex, 'hex')),
+  MEDIA_DIR: z.string().default('.data/media'),
+  SMTP_URL: z.url().default('smtp://localhost:25'),
+  MAIL_FROM: z.string().default('Odd Jobs <no-reply@localhost>'),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: count.max(65_535).default(3000),
+  TRUSTED_PROXIES: list.optional(),
+  WEB_ORIGINS: list.optional(),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+/** The production server's settings, or a list of what is wrong with them. A blank one counts as not set. */
+export function readSettings(environment: NodeJS.ProcessEnv) {
+  const result = schema.safeParse(
+    Object.fromEntries(Object.entries(environment).filter(([, value]) => value)),
+  );
+  if (result.success) return result.data;
+  const message = `Some settings are missing or wrong:\n${z.prettifyError(result.error)}`;
+  throw Object.assign(new Error(message), { stack: message });
+}

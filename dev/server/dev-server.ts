@@ -1,0 +1,35 @@
+import { fileURLToPath } from 'node:url';
+import { ApiError } from '@oddjobs/core/errors';
+import { createDiskMediaStore } from '@oddjobs/server/platform/media/disk-media-store';
+import { prepareDatabase } from '@oddjobs/server/prepare-database';
+import { buildServer } from '@oddjobs/server/server';
+import { pino } from 'pino';
+import pretty from 'pino-pretty';
+import { seedDemo } from './demo/seed';
+import { serveControls } from './serve-controls';
+import { createStandIns } from './stand-ins/parts';
+
+const MEDIA_DIR = fileURLToPath(new URL('../../.data/dev-media', import.meta.url));
+
+/** Routes that stay on this computer when the server is opened to a phone. */
+const LOOPBACK_ONLY = /^\/(dev|backoffice)\b/;
+
+export async function startDevServer(databaseUrl: string, address: { host: string; port: number }) {
+  const log = pino(pretty({ ignore: 'pid,hostname', sync: true }));
+  await prepareDatabase(databaseUrl, log);
+  log.level = 'warn';
+
+  const standIns = createStandIns(databaseUrl);
+  const server = await buildServer({ ...standIns, log, media: createDiskMediaStore(MEDIA_DIR) });
+  serveControls(server, standIns);
+  server.http.addHook('onRequest', ({ ip, routeOptions }, _reply, done) => {
+    done(
+      ip !== '127.0.0.1' && LOOPBACK_ONLY.test(routeOptions.url ?? '') ? new ApiError('notFound') : undefined,
+    );
+  });
+  await server.http.listen(address);
+
+  const hasUsers = await server.context.db.selectFrom('users').select('id').limit(1).executeTakeFirst();
+  if (!hasUsers) await seedDemo(`http://127.0.0.1:${address.port}`, standIns.clock);
+  return server;
+}

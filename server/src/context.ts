@@ -1,3 +1,4 @@
+import type { OperatorContact } from '@oddjobs/core/api/legal';
 import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
 import type { PaymentGateway } from './payments/payment-gateway';
@@ -24,6 +25,7 @@ export interface Parts {
   log: Logger;
   mailer: Mailer;
   media: MediaStore;
+  operatorContact: OperatorContact;
   push: PushSender;
 }
 

@@ -29,6 +29,12 @@ const { http } = await buildServer({
   log,
   mailer: createSmtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
   media: createDiskMediaStore(settings.MEDIA_DIR),
+  operatorContact: {
+    name: settings.OPERATOR_NAME,
+    email: settings.OPERATOR_EMAIL,
+    phone: settings.OPERATOR_PHONE,
+    address: settings.OPERATOR_ADDRESS,
+  },
   push: inAppOnly,
 });
 

@@ -6,6 +6,7 @@ import { chat } from './features/chat/feature';
 import { diagnostics } from './features/diagnostics/feature';
 import { helpers } from './features/helpers/feature';
 import { jobs } from './features/jobs/feature';
+import { legal } from './features/legal/feature';
 import { matching } from './features/matching/feature';
 import { notifications } from './features/notifications/feature';
 import { offers } from './features/offers/feature';
@@ -26,6 +27,7 @@ import { openSignals } from './platform/signals';
 /** In the order of a job's life. Each calls only those before it. */
 const features: Feature[] = [
   diagnostics,
+  legal,
   places,
   notifications,
   photos,

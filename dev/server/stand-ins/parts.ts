@@ -20,5 +20,6 @@ export const createStandIns = (databaseUrl: string) =>
     log: pino({ level: 'warn' }),
     mailer: createMailbox(),
     media: createFakeMediaStore(),
+    operatorContact: { name: 'Odd Jobs Demo', email: 'help@example.com', address: 'MG Road, Bengaluru' },
     push: createFakePushSender(),
   }) satisfies Parts;

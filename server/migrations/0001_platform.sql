@@ -7,6 +7,14 @@ create table rate_limits (
   expire bigint
 );
 
+-- Pushes whose receipts are still to be read. One for a phone is enough to learn that it has gone.
+create table push_tickets (
+  push_token text primary key,
+  id text not null,
+  read_at timestamptz not null
+);
+create index on push_tickets (read_at);
+
 create function haversine_km(lat1 float8, lng1 float8, lat2 float8, lng2 float8) returns float8
 language sql immutable parallel safe
 return 2 * 6371 * asin(least(1, sqrt(

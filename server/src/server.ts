@@ -8,6 +8,7 @@ import { helpers } from './features/helpers/feature';
 import { jobs } from './features/jobs/feature';
 import { legal } from './features/legal/feature';
 import { matching } from './features/matching/feature';
+import { money } from './features/money/feature';
 import { notifications } from './features/notifications/feature';
 import { offers } from './features/offers/feature';
 import { personalData } from './features/personal-data/feature';
@@ -20,9 +21,12 @@ import { openDatabase } from './platform/database/database';
 import { createRoute } from './platform/http/api';
 import { serveHealth } from './platform/http/health';
 import { createHttpServer } from './platform/http/http-server';
-import { createNudge, startWorker } from './platform/queue';
+import { serveMetrics } from './platform/http/metrics';
+import { withSafeErrors } from './platform/log';
+import { createNudge } from './platform/queue';
 import { createRateLimits } from './platform/rate-limits';
 import { openSignals } from './platform/signals';
+import { startWorker, tidyQueue } from './platform/worker';
 
 /** In the order of a job's life. Each calls only those before it. */
 const features: Feature[] = [
@@ -38,6 +42,7 @@ const features: Feature[] = [
   chat,
   offers,
   jobs,
+  money,
   reviews,
   safety,
   personalData,
@@ -45,7 +50,7 @@ const features: Feature[] = [
 
 /** Last feature first: a job expires before it is matched again, and what that leaves to push or erase follows. */
 async function sweep(context: Context) {
-  for (const run of features.toReversed().flatMap((feature) => feature.sweeps ?? [])) {
+  for (const run of [...features.toReversed().flatMap((feature) => feature.sweeps ?? []), tidyQueue]) {
     await run(context).catch((err: unknown) => context.log.error({ err }, 'A sweep failed'));
   }
 }
@@ -62,21 +67,29 @@ export type Server = Awaited<ReturnType<typeof buildServer>>;
 
 /** Builds the server on a prepared database. `http.listen()` opens it, and `http.close()` ends all of it. */
 export async function buildServer({ database, http: httpSettings, ...parts }: Parts) {
-  const { log } = parts;
+  const log = withSafeErrors(parts.log);
   const { db, pool } = openDatabase(database);
   const signals = await openSignals(database, log);
   const rates = createRateLimits(pool);
-  const context: Context = { ...parts, db, rates, signals, nudgePushes: createNudge(db, 'sendPushes', log) };
+  const context: Context = {
+    ...parts,
+    log,
+    db,
+    rates,
+    signals,
+    nudgePushes: createNudge(db, 'sendPushes', log),
+  };
 
   const http = await createHttpServer(httpSettings, log);
   const route = createRoute(http, {
     admitUser: (token) => admitUser(context, token),
     admitPublicWrite: (address) => rates.count('publicWritesByAddress', address),
   });
-  serveHealth(http, db);
+  serveHealth(http, db, httpSettings.drainMs);
+  if (httpSettings.metricsToken) serveMetrics(http, pool, httpSettings.metricsToken);
   for (const feature of features) feature.routes?.(route, context, http);
 
-  const stopWorker = await startWorker(database, taskList(context), log);
+  const stopWorker = startWorker(database, taskList(context), log);
   http.addHook('onClose', async () => {
     await stopWorker();
     await signals.close();

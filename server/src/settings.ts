@@ -1,4 +1,6 @@
 import * as z from 'zod';
+import { paymentSettings, requireWholeWays } from './payments/settings';
+import { plainError } from './platform/plain-error';
 
 const list = z.string().transform((value) => value.split(',').map((item) => item.trim()));
 
@@ -13,8 +15,10 @@ const schema = z.object({
     .regex(/^[\da-f]{64}$/i)
     .transform((hex) => Buffer.from(hex, 'hex')),
   MEDIA_DIR: z.string().default('.data/media'),
-  SMTP_URL: z.url().default('smtp://localhost:25'),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }).default('smtp://localhost:25'),
   MAIL_FROM: z.string().default('Odd Jobs <no-reply@localhost>'),
+  PUSH_SENDER: z.enum(['none', 'expo']).default('none'),
+  EXPO_ACCESS_TOKEN: z.string().optional(),
   OPERATOR_NAME: z.string().default('Odd Jobs'),
   OPERATOR_EMAIL: z.email().optional(),
   OPERATOR_PHONE: z.string().optional(),
@@ -23,15 +27,17 @@ const schema = z.object({
   PORT: count.max(65_535).default(3000),
   TRUSTED_PROXIES: list.optional(),
   WEB_ORIGINS: list.optional(),
+  DRAIN_MS: count.default(0),
+  METRICS_TOKEN: z.string().min(16).optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  ...paymentSettings,
 });
 
 /** The production server's settings, or a list of what is wrong with them. A blank one counts as not set. */
 export function readSettings(environment: NodeJS.ProcessEnv) {
-  const result = schema.safeParse(
-    Object.fromEntries(Object.entries(environment).filter(([, value]) => value)),
-  );
+  const result = schema
+    .superRefine(requireWholeWays)
+    .safeParse(Object.fromEntries(Object.entries(environment).filter(([, value]) => value)));
   if (result.success) return result.data;
-  const message = `Some settings are missing or wrong:\n${z.prettifyError(result.error)}`;
-  throw Object.assign(new Error(message), { stack: message });
+  throw plainError(`Some settings are missing or wrong:\n${z.prettifyError(result.error)}`);
 }

@@ -1,7 +1,6 @@
-import { Logger as WorkerLogger, run, runMigrations, type TaskList } from 'graphile-worker';
 import { sql } from 'kysely';
 import type { Logger } from 'pino';
-import { connectionConfig, createPool, type Database, type DatabaseSettings } from './database/database';
+import type { Database } from './database/database';
 
 /** The background tasks and what each is given. */
 export interface Tasks {
@@ -14,12 +13,6 @@ export interface Tasks {
 /** With the queue's backoff, the last try comes about an hour after the first. */
 const MOST_ATTEMPTS = 9;
 const NUDGE_MS = 200;
-
-const workerLogger = (log: Logger) =>
-  new WorkerLogger(() => (level: string, message) => log[level === 'error' ? 'error' : 'debug'](message));
-
-export const migrateQueue = (connectionString: string, log: Logger) =>
-  runMigrations({ connectionString, logger: workerLogger(log) });
 
 /** In a transaction, the task exists only if that commits. Asking again before it starts adds nothing. */
 export async function enqueue<Name extends keyof Tasks>(db: Database, name: Name, payload: Tasks[Name]) {
@@ -35,23 +28,7 @@ export function createNudge(db: Database, name: 'sendPushes', log: Logger) {
   return () => {
     waiting ??= setTimeout(() => {
       waiting = undefined;
-      enqueue(db, name, {}).catch((err: unknown) => log.warn({ err }, `Left ${name} to the sweep`));
+      enqueue(db, name, {}).catch((err: unknown) => log.debug({ err }, `Left ${name} to the sweep`));
     }, NUDGE_MS).unref();
-  };
-}
-
-export async function startWorker(settings: DatabaseSettings, taskList: TaskList, log: Logger) {
-  const pgPool = createPool({ ...connectionConfig(settings), max: 3 });
-  const runner = await run({
-    pgPool,
-    taskList,
-    crontab: '* * * * * sweep ?max=1&jobKey=sweep',
-    concurrency: 3,
-    noHandleSignals: true,
-    logger: workerLogger(log),
-  });
-  return async () => {
-    await runner.stop();
-    await pgPool.end();
   };
 }

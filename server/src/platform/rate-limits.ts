@@ -13,6 +13,7 @@ export const sharedRates = {
   resetCodesByAccount: { points: 5, duration: HOUR },
   uploadsByAccount: { points: 200, duration: HOUR },
   reportsByAccount: { points: 30, duration: HOUR },
+  downloadsByAccount: { points: 5, duration: HOUR },
   publicWritesByAddress: { points: 1000, duration: 10 * MINUTE },
 };
 

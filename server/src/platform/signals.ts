@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { EventEmitter } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { SocketEvent } from '@oddjobs/core/api/socket';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { connectionConfig, type DatabaseSettings } from './database/database';
+import { keepRunning } from './keep-running';
 
-/** `missed` says that this server was cut off from the others for a while. */
+/** `missed` says that a server was cut off from the others for a while. */
 export type Signal = SocketEvent | { type: 'signedOut' } | { type: 'missed' };
 
 /** A user's id, a session's id or a thread's channel. */
@@ -14,12 +15,12 @@ type Topic = string;
 
 export const EVERY_SOCKET: Topic = 'every-socket';
 
-/** NOTIFY takes a lock that all commits share, so signals wait this long and travel together. */
+/** NOTIFY takes a lock that all commits share, so a server sends no more often than this. */
 const BATCH_MS = 10;
 /** A signal is under 250 bytes and a payload holds 8,000. */
 const SIGNALS_PER_PAYLOAD = 30;
-const HEARTBEAT_MS = 10_000;
-const RECONNECT_MS = 500;
+const MOST_UNSENT = 10_000;
+const HEARTBEAT_MS = 5000;
 
 export type Signals = Awaited<ReturnType<typeof openSignals>>;
 
@@ -27,8 +28,8 @@ export type Signals = Awaited<ReturnType<typeof openSignals>>;
 export async function openSignals(settings: DatabaseSettings, log: Logger) {
   const origin = randomUUID();
   const local = new EventEmitter<Record<Topic, [Signal]>>().setMaxListeners(0);
-  const outbox: [Topic, Signal][] = [];
-  const closing = new AbortController();
+  let outbox: [Topic, Signal][] = [];
+  let wake: (() => void) | undefined;
 
   function receive({ payload = origin }: pg.Notification) {
     if (payload.startsWith(origin)) return;
@@ -36,7 +37,7 @@ export async function openSignals(settings: DatabaseSettings, log: Logger) {
     for (const [topic, signal] of batch) local.emit(topic, signal);
   }
 
-  /** With nothing to send, this is the heartbeat that finds a stalled connection. */
+  /** With nothing to send, this is the heartbeat that finds a lost or stalled connection. */
   async function sendOutbox(client: pg.Client) {
     const count = outbox.length;
     const payloads = [];
@@ -44,53 +45,44 @@ export async function openSignals(settings: DatabaseSettings, log: Logger) {
       payloads.push(origin + JSON.stringify(outbox.slice(first, first + SIGNALS_PER_PAYLOAD)));
     }
     await client.query(`select pg_notify('signals', payload) from unnest($1::text[]) payload`, [payloads]);
-    outbox.splice(0, count);
+    outbox = outbox.slice(count);
   }
 
-  async function relay(onListening: () => void) {
+  async function relay(stopping: AbortSignal) {
+    if (outbox.length > MOST_UNSENT) outbox = [[EVERY_SOCKET, { type: 'missed' }]];
     const client = new pg.Client(connectionConfig(settings));
-    let heartbeatAt = 0;
-    client.on('notification', receive).on('error', () => (heartbeatAt = 0));
+    client.on('notification', receive).on('error', () => wake?.());
+    const heartbeat = setInterval(() => wake?.(), HEARTBEAT_MS);
     try {
       await client.connect();
       await client.query('listen signals');
-      onListening();
-      while (!closing.signal.aborted || outbox.length > 0) {
-        if (outbox.length > 0 || performance.now() > heartbeatAt) {
-          heartbeatAt = performance.now() + HEARTBEAT_MS;
-          await sendOutbox(client);
-        }
-        await sleep(BATCH_MS);
+      local.emit(EVERY_SOCKET, { type: 'missed' });
+      while (!stopping.aborted || outbox.length > 0) {
+        if (outbox.length === 0) await new Promise<void>((resolve) => (wake = resolve));
+        await Promise.all([sendOutbox(client), sleep(BATCH_MS)]);
       }
     } finally {
+      clearInterval(heartbeat);
       await client.end();
     }
   }
 
-  async function keepRelaying() {
-    while (!closing.signal.aborted) {
-      await relay(() => local.emit(EVERY_SOCKET, { type: 'missed' })).catch(async (err: unknown) => {
-        log.warn({ err }, 'Lost the connection that carries signals between servers');
-        await sleep(RECONNECT_MS);
-      });
-    }
-  }
-
-  const relaying = keepRelaying();
-  await EventEmitter.once(local, EVERY_SOCKET);
+  const stopRelaying = keepRunning('The connection that carries signals', log, relay);
+  await once(local, EVERY_SOCKET);
 
   return {
     publish(topic: Topic, signal: Signal) {
       local.emit(topic, signal);
-      outbox.push([topic, signal]);
+      if (outbox.push([topic, signal]) === 1) wake?.();
     },
     subscribe(topic: Topic, listener: (signal: Signal) => void) {
       local.on(topic, listener);
       return () => void local.off(topic, listener);
     },
-    async close() {
-      closing.abort();
-      await relaying;
+    close() {
+      const stopped = stopRelaying();
+      wake?.();
+      return stopped;
     },
   };
 }

@@ -6,7 +6,7 @@ import { findOwnMatch } from '../matching/match';
 import { servePhotos } from '../photos/serve';
 import { listMessages, markRead, readMessage } from './messages';
 import { issueChatUpload, sendMessage } from './send';
-import { serveSocket } from './socket';
+import { serveSockets } from './socket';
 
 export const chat: Feature = {
   routes(route, context, http) {
@@ -23,8 +23,6 @@ export const chat: Feature = {
     );
     servePhotos(route, context, 'chat', findOwnMatch);
 
-    http.get(SOCKET_PATH, { websocket: true, schema: { hide: true } }, (socket) =>
-      serveSocket(context, socket),
-    );
+    http.get(SOCKET_PATH, { websocket: true }, serveSockets(context));
   },
 };

@@ -1,7 +1,16 @@
 import { hash } from 'node:crypto';
 import { reportCrash } from '@oddjobs/core/api/diagnostics';
 import { dateInIndia } from '@oddjobs/core/time';
-import type { Feature } from '../../context';
+import { subDays } from 'date-fns';
+import type { Feature, Sweep } from '../../context';
+
+const KEPT_DAYS = 90;
+
+const eraseOldReports: Sweep = ({ db, clock }) =>
+  db
+    .deleteFrom('crashReports')
+    .where('day', '<=', dateInIndia(subDays(clock.now(), KEPT_DAYS)))
+    .execute();
 
 export const diagnostics: Feature = {
   routes(route, { db, clock }) {
@@ -21,4 +30,5 @@ export const diagnostics: Feature = {
         .execute(),
     );
   },
+  sweeps: [eraseOldReports],
 };

@@ -1,7 +1,8 @@
 import * as api from '@oddjobs/core/api/notifications';
 import type { Feature } from '../../context';
+import { readReceipts, saveDevice } from './devices';
 import { markRead, readInbox } from './inbox';
-import { saveDevice, sendPushes } from './pushes';
+import { sendPushes } from './pushes';
 
 export const notifications: Feature = {
   routes(route, context) {
@@ -12,5 +13,5 @@ export const notifications: Feature = {
     );
   },
   tasks: { sendPushes },
-  sweeps: [sendPushes],
+  sweeps: [sendPushes, readReceipts],
 };

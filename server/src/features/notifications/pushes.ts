@@ -1,28 +1,12 @@
-import type { registerDevice } from '@oddjobs/core/api/notifications';
-import type { Body } from '@oddjobs/core/endpoint';
 import { wordNotification } from '@oddjobs/core/texts/word-notification';
 import { addMinutes, subDays } from 'date-fns';
 import type { Context } from '../../context';
 import type { Database } from '../../platform/database/database';
-import type { Caller } from '../../platform/http/api';
 import { textsIn } from '../../platform/texts';
+import { forgetDevices, keepTickets } from './devices';
 import { selectNotifications, underFirstName } from './inbox';
 
 const BATCH = 100;
-
-/** A session has one phone, and a phone's token belongs to whoever signed in on it last. */
-export async function saveDevice(db: Database, caller: Caller, device: Body<typeof registerDevice>) {
-  await db
-    .deleteFrom('devices')
-    .where('sessionId', '=', caller.sessionId)
-    .where('pushToken', '!=', device.pushToken)
-    .execute();
-  await db
-    .insertInto('devices')
-    .values({ ...caller, ...device })
-    .onConflict((conflict) => conflict.column('pushToken').doUpdateSet(caller))
-    .execute();
-}
 
 /** Claims due pushes by putting them off, so that no lock is held while sending and a crash loses none. */
 const claim = (db: Database, now: Date, retryAt: Date) =>
@@ -34,6 +18,7 @@ const claim = (db: Database, now: Date, retryAt: Date) =>
           .selectFrom('notifications')
           .select('id')
           .where('pushAt', '<=', now)
+          .orderBy('pushAt')
           .limit(BATCH)
           .forUpdate()
           .skipLocked(),
@@ -67,16 +52,14 @@ export async function sendPushes({ db, clock, push }: Context) {
     const ids = (await claim(db, now, retryAt)).map(({ id }) => id);
     if (ids.length === 0) return;
 
-    const { unregisteredTokens } = await push.send(await wordPushes(db, ids, now));
+    const { unregisteredTokens, tickets = [] } = await push.send(await wordPushes(db, ids, now));
     await db
       .updateTable('notifications')
       .set({ pushAt: null })
       .where('id', 'in', ids)
       .where('pushAt', '=', retryAt)
       .execute();
-    await db
-      .deleteFrom('devices')
-      .where('pushToken', '=', (eb) => eb.fn.any(eb.val(unregisteredTokens)))
-      .execute();
+    await forgetDevices(db, unregisteredTokens);
+    await keepTickets(db, tickets, now);
   }
 }

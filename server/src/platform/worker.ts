@@ -1,0 +1,57 @@
+import { addAbortListener } from 'node:events';
+import { Logger as WorkerLogger, run, runMigrations, type Job, type TaskList } from 'graphile-worker';
+import { sql } from 'kysely';
+import type { Logger } from 'pino';
+import { connectionConfig, createPool, type Database, type DatabaseSettings } from './database/database';
+import { keepRunning } from './keep-running';
+
+/** The queue puts a stalled connection back in its pool, so none is kept for long. */
+const CONNECTION_LIFE_SECONDS = 20;
+
+const workerLogger = (log: Logger) =>
+  new WorkerLogger(() => (level: string, message, meta) => {
+    // The queue's own words for a failed task quote the whole error.
+    if (meta?.failure)
+      log.error({ err: meta.error, task: (meta.job as Job).task_identifier }, 'A task failed');
+    else log[level === 'error' ? 'warn' : 'debug'](message);
+  });
+
+export const migrateQueue = (connectionString: string, log: Logger) =>
+  runMigrations({ connectionString, logger: workerLogger(log) });
+
+/** Runs queued tasks, and the sweep each minute, until the function that this gives is called. */
+export const startWorker = (settings: DatabaseSettings, taskList: TaskList, log: Logger) =>
+  keepRunning('The task worker', log, async (stopping) => {
+    const pgPool = createPool({
+      ...connectionConfig(settings),
+      max: 3,
+      maxLifetimeSeconds: CONNECTION_LIFE_SECONDS,
+    });
+    try {
+      const runner = await run({
+        pgPool,
+        taskList,
+        crontab: '* * * * * sweep ?max=1&jobKey=sweep',
+        concurrency: 3,
+        noHandleSignals: true,
+        logger: workerLogger(log),
+        // With these, failing to record a task's end stops the runner. Without them it ends the process.
+        preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+      });
+      const listener = addAbortListener(stopping, () => void runner.stop().catch(() => undefined));
+      await runner.promise.finally(() => listener[Symbol.dispose]());
+    } finally {
+      await pgPool.end();
+    }
+  });
+
+/** Left to itself the queue keeps a killed server's tasks locked for four hours, and failed ones for ever. */
+export async function tidyQueue({ db }: { db: Database }) {
+  await sql`
+    select
+      graphile_worker.force_unlock_workers(array(
+        select locked_by from graphile_worker.jobs
+        where locked_at < now() - interval '2 minutes' and task_identifier <> 'sweep')),
+      graphile_worker.complete_jobs(array(select id from graphile_worker.jobs where attempts >= max_attempts))
+  `.execute(db);
+}

@@ -53,6 +53,7 @@ export function useWrite<Result, Input extends unknown[]>(
 
   function explain(failure: unknown, retry: () => Promise<void>) {
     const error = failure instanceof ApiError ? failure : new ApiError('unexpected');
+    if (error !== failure) console.error(failure);
     if (error.code === 'signInRequired') return;
     // A conflict means that the screen no longer shows what the server holds.
     if (errorStatuses[error.code] === errorStatuses.wrongState) void refresh.everything();
@@ -80,5 +81,6 @@ export function useWrite<Result, Input extends unknown[]>(
     }
   }
 
-  return { run, busy, disabled: !online };
+  // `state` has the names of Button's props, to be spread on one.
+  return { run, state: { loading: busy, disabled: !online } };
 }

@@ -30,14 +30,7 @@ export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>
     <Screen
       gap="lg"
       header={<WelcomeHeader />}
-      footer={
-        <Button
-          label={t('accounts.create.title')}
-          loading={create.busy}
-          disabled={create.disabled}
-          onPress={submit}
-        />
-      }
+      footer={<Button label={t('accounts.create.title')} {...create.state} onPress={submit} />}
     >
       <WelcomeTitle
         title={t('accounts.create.title')}

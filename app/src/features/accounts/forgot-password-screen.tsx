@@ -23,14 +23,7 @@ export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotP
   return (
     <Screen
       header={<Header title={t('accounts.reset.title')} onBack={() => navigation.goBack()} />}
-      footer={
-        <Button
-          label={t('accounts.reset.sendCode')}
-          loading={send.busy}
-          disabled={send.disabled}
-          onPress={submit}
-        />
-      }
+      footer={<Button label={t('accounts.reset.sendCode')} {...send.state} onPress={submit} />}
     >
       <Text>{t('accounts.reset.explanation')}</Text>
       <TextField

@@ -29,14 +29,7 @@ export function ResetPasswordScreen({ navigation, route }: ScreenProps<'ResetPas
   return (
     <Screen
       header={<Header title={t('accounts.reset.title')} onBack={() => navigation.goBack()} />}
-      footer={
-        <Button
-          label={t('accounts.reset.setPassword')}
-          loading={reset.busy}
-          disabled={reset.disabled}
-          onPress={submit}
-        />
-      }
+      footer={<Button label={t('accounts.reset.setPassword')} {...reset.state} onPress={submit} />}
     >
       <Notice message={t('accounts.reset.codeSent', { email })} />
       <TextField
@@ -57,7 +50,7 @@ export function ResetPasswordScreen({ navigation, route }: ScreenProps<'ResetPas
       <Button
         variant="quiet"
         label={t('accounts.reset.sendAgain')}
-        disabled={sendAgain.disabled}
+        {...sendAgain.state}
         onPress={() => sendAgain.run({ email })}
       />
     </Screen>

@@ -24,14 +24,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     <Screen
       gap="lg"
       header={<WelcomeHeader />}
-      footer={
-        <Button
-          label={t('accounts.signIn.title')}
-          loading={signIn.busy}
-          disabled={signIn.disabled}
-          onPress={submit}
-        />
-      }
+      footer={<Button label={t('accounts.signIn.title')} {...signIn.state} onPress={submit} />}
     >
       <WelcomeTitle
         title={t('accounts.signIn.title')}

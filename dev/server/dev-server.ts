@@ -7,6 +7,7 @@ import { pino } from 'pino';
 import pretty from 'pino-pretty';
 import { seedDemo } from './demo/seed';
 import { serveControls } from './serve-controls';
+import { sendFakeRefund } from './stand-ins/fake-payment-gateway';
 import { createStandIns } from './stand-ins/parts';
 
 const MEDIA_DIR = fileURLToPath(new URL('../../.data/dev-media', import.meta.url));
@@ -20,6 +21,7 @@ export async function startDevServer(databaseUrl: string, address: { host: strin
   log.level = 'warn';
 
   const standIns = createStandIns(databaseUrl);
+  standIns.gateway.sendRefund = sendFakeRefund;
   const server = await buildServer({ ...standIns, log, media: createDiskMediaStore(MEDIA_DIR) });
   serveControls(server, standIns);
   server.http.addHook('onRequest', ({ ip, routeOptions }, _reply, done) => {

@@ -17,9 +17,14 @@ create table orders (
   released_paise integer not null default 0 check (released_paise between 0 and amount_paise),
   refunded_paise integer not null default 0,
   created_at timestamptz not null,
+  resolved_at timestamptz, -- When its hold ended.
   unique (customer_id, key)
 );
 create index on orders (request_id);
+create index orders_held on orders (helper_id) include (amount_paise, total_paise) where status = 'Held';
+create index orders_released on orders (helper_id, resolved_at) include (released_paise) where status = 'Released';
+create index orders_earning on orders (helper_id, created_at, request_id)
+  where kind = 'booking' and status in ('Held', 'Released');
 create unique index one_paid_order_of_each_kind on orders (request_id, kind) where receipt_id is not null;
 
 -- Money that reached us from outside, recorded once for each outside reference.
@@ -29,11 +34,14 @@ create table receipts (
   source text not null,
   reference text not null,
   amount_paise integer not null check (amount_paise > 0),
-  payer_encrypted bytea, -- Where the refund of a transfer goes.
+  payer_encrypted bytea, -- Where a refund by transfer goes. Erased once there can be none.
+  refund_failure text, -- Why the last try to send it back failed, until a person has seen to it.
   received_at timestamptz not null,
   unique (source, reference)
 );
 create index on receipts (order_id);
+create index receipts_with_payer on receipts (id) where payer_encrypted is not null;
+create index receipts_with_failure on receipts (id) where refund_failure is not null;
 alter table orders add foreign key (receipt_id) references receipts;
 
 create type ledger_account as enum (
@@ -42,19 +50,23 @@ create type ledger_account as enum (
   'held', -- By order.
   'owed', -- By helper.
   'refundable', -- By receipt: due back the way it came.
+  'sending', -- By payout: with the bank or the provider, and not yet known to have arrived.
   'fees'
 );
-create type ledger_kind as enum ('receipt', 'return', 'hold', 'release', 'refund');
+create type ledger_kind as enum (
+  'receipt', 'return', 'hold', 'release', 'refund', 'payout', 'paid', 'failed', 'bounced'
+);
 
 create table ledger_transactions (
   id bigint generated always as identity primary key,
   kind ledger_kind not null,
-  subject_id uuid not null, -- The receipt or order that it is about.
+  subject_id uuid not null, -- The receipt, order or payout that it is about.
   request_id uuid references requests,
   created_at timestamptz not null,
   unique (subject_id, kind)
 );
 create unique index a_hold_resolves_once on ledger_transactions (subject_id) where kind in ('release', 'refund');
+create unique index a_payout_resolves_once on ledger_transactions (subject_id) where kind in ('paid', 'failed');
 create index on ledger_transactions (request_id);
 
 create table ledger_entries (
@@ -72,29 +84,88 @@ create table ledger_balances (
   balance_paise bigint not null constraint never_overdrawn check (balance_paise >= 0),
   primary key (owner_id, account)
 );
+create index ledger_balances_open on ledger_balances (account, owner_id) include (balance_paise)
+  where balance_paise > 0;
 
-create function apply_entry() returns trigger language plpgsql as $$
+-- The entries summed by day in India. A sum is spread over as many rows as it has had writers at once.
+create table ledger_totals (
+  id bigint generated always as identity primary key,
+  day date not null,
+  kind ledger_kind not null,
+  account ledger_account not null,
+  amount_paise bigint not null
+);
+create index on ledger_totals (day, kind, account);
+
+-- A transaction's entries arrive in one statement, so none can be added to it later.
+create function check_entries() returns trigger language plpgsql as $$
+declare
+  posted record;
 begin
-  insert into ledger_balances values (new.owner_id, new.account, greatest(new.amount_paise, 0))
-    on conflict do nothing;
-  if not found or new.amount_paise < 0 then
-    update ledger_balances set balance_paise = balance_paise + new.amount_paise
-      where owner_id = new.owner_id and account = new.account;
+  for posted in select transaction_id, count(*) as entries, sum(amount_paise) as paise from added group by 1 loop
+    if posted.entries <> (select count(*) from ledger_entries where transaction_id = posted.transaction_id) then
+      raise check_violation using message = 'A ledger transaction takes no later entries';
+    elsif posted.paise <> 0 then
+      raise check_violation using message = 'A ledger transaction must sum to zero';
+    end if;
+  end loop;
+  return null;
+end $$;
+create trigger check_entries after insert on ledger_entries
+  referencing new table as added execute function check_entries();
+
+create function require_entries() returns trigger language plpgsql as $$
+begin
+  if not exists (select from ledger_entries where transaction_id = new.id) then
+    raise check_violation using message = 'A ledger transaction needs entries';
   end if;
   return null;
 end $$;
-create trigger apply_entry after insert on ledger_entries
-  for each row when (new.owner_id is not null) execute function apply_entry();
+create constraint trigger require_entries after insert on ledger_transactions deferrable initially deferred
+  for each row execute function require_entries();
 
-create function refuse_imbalance() returns trigger language plpgsql as $$
+create function keep_balances() returns trigger language plpgsql as $$
+declare
+  moved record;
 begin
-  if (select sum(amount_paise) from ledger_entries where transaction_id = new.transaction_id) <> 0 then
-    raise check_violation using message = 'A ledger transaction must sum to zero';
-  end if;
+  for moved in
+    select owner_id, account, sum(amount_paise) as paise from added where owner_id is not null group by 1, 2
+  loop
+    insert into ledger_balances values (moved.owner_id, moved.account, greatest(moved.paise, 0))
+      on conflict do nothing;
+    if not found or moved.paise < 0 then
+      update ledger_balances set balance_paise = balance_paise + moved.paise
+        where owner_id = moved.owner_id and account = moved.account;
+    end if;
+  end loop;
   return null;
 end $$;
-create constraint trigger balanced after insert on ledger_entries deferrable initially deferred
-  for each row execute function refuse_imbalance();
+create trigger keep_balances after insert on ledger_entries
+  referencing new table as added execute function keep_balances();
+
+-- A writer that finds every row of a sum locked adds another, so that jobs never queue on a total.
+create function keep_totals() returns trigger language plpgsql as $$
+declare
+  moved record;
+begin
+  for moved in
+    select (created_at at time zone 'Asia/Kolkata')::date as day, kind, account, sum(amount_paise) as paise
+    -- The limit keeps this a look-up by key, even if the plan was made for a large batch.
+    from added, lateral (select kind, created_at from ledger_transactions where id = transaction_id limit 1) posted
+    group by 1, 2, 3
+  loop
+    update ledger_totals set amount_paise = amount_paise + moved.paise where id = (
+      select id from ledger_totals where day = moved.day and kind = moved.kind and account = moved.account
+      limit 1 for update skip locked
+    );
+    if not found then
+      insert into ledger_totals values (default, moved.day, moved.kind, moved.account, moved.paise);
+    end if;
+  end loop;
+  return null;
+end $$;
+create trigger keep_totals after insert on ledger_entries
+  referencing new table as added execute function keep_totals();
 
 create function refuse_change() returns trigger language plpgsql as $$
 begin

@@ -12,6 +12,13 @@ export function createFakePaymentGateway() {
     ...ledgerGateway,
     outcome: 'success',
     takesOnlinePayments: true,
+    // No bank has this handle or code, so nothing can be paid to it by mistake.
+    transferAccount: {
+      payeeName: 'Odd Jobs Demo (do not pay)',
+      upiId: 'demo@invalid',
+      accountNumber: '000000000000',
+      ifsc: 'DEMO0000000',
+    },
     confirmPayment(_context, order) {
       const receipt = { source: 'demo', reference: order.id, amountPaise: order.totalPaise };
       const answers: Record<PaymentOutcome, Confirmation> = {
@@ -24,3 +31,7 @@ export function createFakePaymentGateway() {
   };
   return gateway;
 }
+
+/** Refunds that always arrive. Not the default, since the minute's sweep would send one in the middle of a test. */
+export const sendFakeRefund: PaymentGateway['sendRefund'] = ({ id }) =>
+  Promise.resolve({ state: 'Paid', reference: id });

@@ -7,8 +7,11 @@ export type Books = InTransaction & { cipher: Cipher };
 
 export const sealBankDetails = (cipher: Cipher, details: BankDetails) => cipher.seal(JSON.stringify(details));
 
+export const openBankDetails = (cipher: Cipher, sealed: Buffer) =>
+  JSON.parse(cipher.open(sealed)) as BankDetails;
+
 /** Enough for the owner to recognise the account, and too little to use it. */
-const mask = (details: BankDetails) =>
+export const mask = (details: BankDetails) =>
   details.method === 'upi'
     ? details.upiId.replace(/(?<=^.{1,2})[^@]+@/, '••••@')
     : `${details.ifsc.slice(0, 4)} ••••${details.accountNumber.slice(-4)}`;

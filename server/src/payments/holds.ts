@@ -41,7 +41,7 @@ export async function resolveHold(tx: InTransaction, order: Order, releasedPaise
     ],
   });
   const status = releasedPaise > 0 ? 'Released' : 'Refunded';
-  return updateOrder(tx, order, { status, releasedPaise, refundedPaise });
+  return updateOrder(tx, order, { status, releasedPaise, refundedPaise, resolvedAt: tx.now });
 }
 
 const updateOrder = ({ db }: InTransaction, { id }: Order, changes: Partial<Order>) =>

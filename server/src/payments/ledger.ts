@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+import type { Database } from '../platform/database/database';
 import type { LedgerAccount, LedgerKind } from '../platform/database/tables';
 import type { InTransaction } from '../platform/transaction';
 
@@ -16,18 +18,34 @@ interface Posting {
   to: Entry[];
 }
 
-/** The one way to write in the books. The database refuses a repeat, an imbalance or an overdraft. */
-export async function post({ db, now }: InTransaction, { from, to, ...transaction }: Posting) {
-  const { id } = await db
-    .insertInto('ledgerTransactions')
-    .values({ ...transaction, createdAt: now })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-
+function entriesOf({ from, to }: Posting) {
   const totalPaise = to.reduce((sum, entry) => sum + entry.amountPaise, 0);
-  const entries = [{ ...from, amountPaise: -totalPaise }, ...to].filter((entry) => entry.amountPaise !== 0);
-  await db
-    .insertInto('ledgerEntries')
-    .values(entries.map((entry) => ({ ...entry, transactionId: id })))
-    .execute();
+  return [{ ...from, amountPaise: -totalPaise }, ...to].filter((entry) => entry.amountPaise !== 0);
 }
+
+/**
+ * The one way to write in the books, for one subject or several different ones.
+ * The database refuses a repeat, an imbalance or an overdraft.
+ */
+export async function post({ db, now }: InTransaction, ...postings: Posting[]) {
+  const transactions = await db
+    .insertInto('ledgerTransactions')
+    .values(
+      postings.map(({ kind, subjectId, requestId }) => ({ kind, subjectId, requestId, createdAt: now })),
+    )
+    .returning(['id', 'subjectId'])
+    .execute();
+
+  const bySubject = new Map(postings.map((posting) => [posting.subjectId, entriesOf(posting)]));
+  const entries = transactions.flatMap(({ id, subjectId }) =>
+    (bySubject.get(subjectId) ?? []).map((entry) => ({ ...entry, transactionId: id })),
+  );
+  await db.insertInto('ledgerEntries').values(entries).execute();
+}
+
+/** The owners who have money in an account. Literals let a prepared statement use the index of these rows. */
+export const openBalances = (db: Database, account: LedgerAccount) =>
+  db
+    .selectFrom('ledgerBalances')
+    .where('account', '=', sql.lit(account))
+    .where('balancePaise', '>', sql.lit(0));

@@ -46,6 +46,10 @@ export const events = {
     body: 'It came late, twice or in the wrong amount for “{{title}}”, so it goes back the way you paid',
   },
   refundSent: { title: '{{amount}} was sent back', body: 'Your refund for “{{title}}” is with your bank' },
+  refundFailed: {
+    title: "We couldn't send back {{amount}}",
+    body: 'Your refund for “{{title}}” is still yours and we will try again',
+  },
   transferRejected: {
     title: "We couldn't find your transfer",
     body: 'Check the reference for “{{title}}” and send it again',

@@ -45,6 +45,10 @@ export const events: Translation<typeof english> = {
     body: '“{{title}}” के ये पैसे देर से, दो बार या गलत रकम में आए, इसलिए वहीं लौटेंगे जहाँ से आए थे',
   },
   refundSent: { title: '{{amount}} वापस भेज दिए गए', body: '“{{title}}” का रिफ़ंड आपके बैंक को भेज दिया गया है' },
+  refundFailed: {
+    title: 'हम {{amount}} वापस नहीं भेज पाए',
+    body: '“{{title}}” का रिफ़ंड अब भी आपका है और हम फिर कोशिश करेंगे',
+  },
   transferRejected: { title: 'आपका ट्रांसफ़र हमें नहीं मिला', body: '“{{title}}” का रेफ़रेंस जाँचकर फिर से भेजें' },
   tipped: { title: '{{name}} ने आपको {{amount}} की टिप दी', body: '“{{title}}” के लिए' },
   reviewed: { title: '{{name}} ने रिव्यू लिखा', body: 'देखें कि उन्होंने “{{title}}” के बारे में क्या कहा' },

@@ -9,7 +9,7 @@ import { useApi, type Api } from './connection';
 import { isTemporary } from './failure';
 import { useRefresh } from './use-refresh';
 
-interface Tools extends Pick<Api, 'call' | 'upload'> {
+export interface Tools extends Pick<Api, 'call' | 'upload'> {
   refresh: ReturnType<typeof useRefresh>;
   /** The idempotency key for this intent: the same on every try, until the write succeeds. */
   keyFor: (intent: unknown) => string;

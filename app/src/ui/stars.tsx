@@ -27,12 +27,14 @@ export function Stars({ value, size = 16 }: { value: number; size?: number }) {
   );
 }
 
+/** To one decimal place. toFixed alone would round 4.85 down. */
+export const formatAverage = (average: number) => (Math.round(average * 10) / 10).toFixed(1);
+
 /** "★ 4.8 (23)", or "New" before the first review. */
 export function Rating({ average, count }: { average: number; count: number }) {
   const { t } = useTranslation();
   if (count === 0) return <Tag tone="info" label={t('ui.unrated')} />;
-  // toFixed alone would round 4.85 down.
-  const stars = (Math.round(average * 10) / 10).toFixed(1);
+  const stars = formatAverage(average);
   return (
     <Row accessible role="img" aria-label={t('ui.rating', { stars, count })} gap="xs">
       <OneStar lit size={16} />

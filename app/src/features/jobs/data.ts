@@ -1,0 +1,71 @@
+import * as api from '@oddjobs/core/api/jobs';
+import { getThread, listRequestMatches, passMatch, repostRequest } from '@oddjobs/core/api/matching';
+import type { Answer, Input } from '@oddjobs/core/endpoint';
+import type { Point } from '@oddjobs/core/geo';
+import { useRead } from '../../api/use-read';
+import { useWrite, type Tools, type WriteOptions } from '../../api/use-write';
+
+export const useJob = (requestId: string | null) =>
+  useRead(api.getJob, requestId ? { params: { requestId } } : null);
+
+/** Every match of a request for its customer, and their own for a helper. */
+export function useJobMatches({ id: requestId, role, matchId }: api.Job) {
+  const all = useRead(listRequestMatches, role === 'customer' ? { params: { requestId } } : null);
+  const own = useRead(getThread, role === 'helper' && matchId ? { params: { matchId } } : null);
+  return role === 'customer' ? all : { ...own, data: own.data && [own.data] };
+}
+
+type JobCall<Arguments extends unknown[]> = (
+  tools: Tools & Pick<Input<typeof api.getJob>, 'params'>,
+  ...input: Arguments
+) => Promise<api.Job>;
+
+/** Makes the hook for an action that answers with the job. That shows at once, and the lists follow. */
+const jobAction = <Arguments extends unknown[]>(act: JobCall<Arguments>) =>
+  function useJobAction(requestId: string, options?: WriteOptions) {
+    const params = { requestId };
+    return useWrite(async (tools, ...input: Arguments) => {
+      await tools.refresh.put(api.getJob, await act({ ...tools, params }, ...input), { params });
+      void tools.refresh.request(requestId);
+    }, options);
+  };
+
+export const useArrive = jobAction(({ call, params }, body: Point) => call(api.arrive, { params, body }));
+
+export const useStart = jobAction(({ call, params }) => call(api.startJob, { params }));
+
+export const useReportWorkDone = jobAction(({ call, params }) => call(api.reportWorkDone, { params }));
+
+export const useComplete = jobAction(({ call, params }) => call(api.completeJob, { params }));
+
+export const useCancel = jobAction(({ call, params }) => call(api.cancelJob, { params }));
+
+export const useCorrectPin = jobAction(({ call, params }, body: Input<typeof api.correctPin>['body']) =>
+  call(api.correctPin, { params, body }),
+);
+
+export const useOpenDispute = jobAction(({ call, params, keyFor }, reason: string) =>
+  call(api.openDispute, { params, body: { reason, key: keyFor(reason) } }),
+);
+
+export const useProposeTime = jobAction(({ call, params, keyFor }, startsAt: string) =>
+  call(api.proposeTime, { params, body: { startsAt, key: keyFor(startsAt) } }),
+);
+
+export const useAnswerTime = jobAction(({ call, params }, proposalId: string, accept: boolean) =>
+  call(api.answerTimeProposal, { params, body: { proposalId, accept } }),
+);
+
+export const usePass = (requestId: string, options: WriteOptions) =>
+  useWrite(async ({ call, refresh }, matchId: string) => {
+    await call(passMatch, { params: { matchId } });
+    await refresh.request(requestId);
+  }, options);
+
+export const useRepost = (requestId: string, options: WriteOptions<Answer<typeof repostRequest>>) =>
+  useWrite(async ({ call, refresh, keyFor }) => {
+    const posted = await call(repostRequest, { params: { requestId }, body: { key: keyFor(requestId) } });
+    await refresh.put(listRequestMatches, posted.matches, { params: { requestId: posted.id } });
+    void refresh.request(requestId);
+    return posted;
+  }, options);

@@ -57,8 +57,8 @@ export interface Device {
   };
   /** Tells the present state, then each change. */
   watchNetwork: (listener: (online: boolean) => void) => Unsubscribe;
-  /** Asks for permission if it must. Never rejects. */
-  locate: () => Promise<Position>;
+  /** Asks for permission if it must, unless told not to. Never rejects. */
+  locate: (options?: { ask: boolean }) => Promise<Position>;
   /** Null where there is no map, and screens then show the address. */
   Map: ComponentType<MapProps> | null;
   DateTimeInput: ComponentType<DateTimeInputProps>;

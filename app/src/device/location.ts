@@ -1,4 +1,9 @@
-import { Accuracy, getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
 import type { Position } from './device';
 
 const TIMEOUT_MS = 15_000;
@@ -6,9 +11,9 @@ const TIMEOUT_MS = 15_000;
 /** Without `maximumAge`, a browser answers with wherever it last was. */
 const fresh = { accuracy: Accuracy.High, maximumAge: 0 };
 
-export async function locate(): Promise<Position> {
+export async function locate({ ask } = { ask: true }): Promise<Position> {
   try {
-    const { granted } = await requestForegroundPermissionsAsync();
+    const { granted } = await (ask ? requestForegroundPermissionsAsync() : getForegroundPermissionsAsync());
     if (!granted) return { outcome: 'denied' };
 
     const timeout = new Promise<null>((resolve) => setTimeout(() => resolve(null), TIMEOUT_MS));

@@ -27,9 +27,9 @@ export const createBrowserDevice = (devServer: Client, tileUrl: string | undefin
   tokenStore,
   storage,
   watchNetwork,
-  locate() {
+  locate(options) {
     const choice = tabSettings.position() ?? 'browser';
-    return choice === 'browser' ? locate() : positionFromJob(devServer, choice === 'away' ? 2000 : 0);
+    return choice === 'browser' ? locate(options) : positionFromJob(devServer, choice === 'away' ? 2000 : 0);
   },
   Map: (props) => <GridMap {...props} tileUrl={tileUrl} />,
   DateTimeInput,

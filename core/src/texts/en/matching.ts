@@ -1,1 +1,42 @@
-export const matching = {} as const;
+export const matching = {
+  title: 'Matching',
+  searching: 'Finding helpers near you…',
+  found_one: '{{count}} helper matched',
+  found_other: '{{count}} helpers matched',
+  next: "We've told them about your request, and we'll notify you when an offer comes. You pay nothing until you book.",
+  offers_one: 'You have {{count}} offer. Open the helper to see it and book.',
+  offers_other: 'You have {{count}} offers. Open a helper to see theirs and book.',
+  nobody: "No helpers nearby yet, we'll notify you",
+  keepLooking: "Your request is posted, and we'll keep looking for 24 hours.",
+  viewRequest: 'View request',
+  why: {
+    customer: {
+      title: 'Why this helper?',
+      askedFor: 'You asked for them',
+      volunteered: 'Offered to help',
+      workedTogether: 'Worked together before',
+      closeBy: 'Close by',
+      wellRated: 'Well rated',
+      experienced: 'Experienced',
+      doesThisWork: 'Does this kind of work',
+    },
+    helper: {
+      title: 'Why this job?',
+      askedFor: 'They asked for you',
+      volunteered: 'You offered to help',
+      workedTogether: 'Worked together before',
+      closeBy: 'Close by',
+      wellRated: "You're well rated",
+      experienced: "You're experienced",
+      doesThisWork: 'Your kind of work',
+    },
+  },
+  nearby: {
+    title: 'Jobs near you',
+    intro: 'These neighbours are still waiting for an offer.',
+    all: 'All',
+    volunteer: 'I can help',
+    empty: 'No jobs waiting just now',
+    emptyHint: 'Requests that still need an offer show here. More categories or a wider area bring you more.',
+  },
+} as const;

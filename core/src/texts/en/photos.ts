@@ -1,1 +1,17 @@
-export const photos = {} as const;
+export const photos = {
+  add: 'Add photo',
+  change: 'Change photo',
+  camera: 'Camera',
+  take: 'Take photo',
+  gallery: 'Gallery',
+  flip: 'Flip camera',
+  notTaken: "The photo wasn't taken. Try again",
+  notKept: "The photo couldn't be saved. Free some space on your phone and try again",
+  tooMany_one: 'There was room for only {{count}} photo',
+  tooMany_other: 'There was room for only {{count}} photos',
+  uploading: 'Uploading photo',
+  uploadFailed: "The photo didn't upload",
+  numbered: 'Photo {{position}}',
+  remove: 'Remove photo {{position}}',
+  retry: 'Retry photo {{position}}',
+} as const;

@@ -1,1 +1,47 @@
-export const requests = {} as const;
+export const requests = {
+  new: 'New request',
+  title: 'Title',
+  titleExample: 'Like “Tidy the terrace garden”',
+  description: 'Description',
+  descriptionExample: 'What needs doing, how big is it, and should they bring tools?',
+  category: 'Category',
+  photos: 'Photos',
+  photosHint: '{{min}} to {{max}} photos of the work help you get a fair price.',
+  location: 'Location',
+  address: 'Flat, building and landmark',
+  addressHint: 'Only the helper you book sees your exact address.',
+  budget: 'Budget',
+  budgetHint: 'Helpers may offer another price. You pay only when you book, with a {{percent}}% service fee.',
+  when: {
+    label: 'Preferred time',
+    any: 'Any time',
+    thisAfternoon: 'This afternoon',
+    thisEvening: 'This evening',
+    tomorrowMorning: 'Tomorrow morning',
+    tomorrowAfternoon: 'Tomorrow afternoon',
+    tomorrowEvening: 'Tomorrow evening',
+    custom: 'Choose a time',
+    preferredStart: {
+      label: 'From',
+      date: 'Start date',
+      time: 'Start time',
+    },
+    preferredEnd: {
+      label: 'Until',
+      date: 'End date',
+      time: 'End time',
+    },
+  },
+  waitingForPhotos: 'You can submit once your photos have uploaded.',
+  draft: {
+    kept: 'We kept your draft.',
+    discard: 'Start afresh',
+    confirmTitle: 'Discard this draft?',
+    confirmMessage: 'What you wrote and the photos you added will be removed.',
+    confirm: 'Discard draft',
+  },
+  bookAgain: {
+    title: '{{name}} gets the first place',
+    message: "If they are free and still do this work here, they'll be at the top of your matches.",
+  },
+} as const;

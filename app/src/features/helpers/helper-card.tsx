@@ -1,0 +1,55 @@
+import type { HelperCard as Helper } from '@oddjobs/core/api/helpers';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePhotoSource } from '../../api/use-photo-source';
+import { Avatar } from '../../ui/avatar';
+import { useFormat } from '../../ui/format';
+import { Row } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { Rating } from '../../ui/stars';
+import { Tag } from '../../ui/tag';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
+
+interface HelperRecordProps {
+  helper: Helper;
+  distanceKm?: number | null;
+}
+
+/** Rating, jobs done, distance and the ID badge. */
+export function HelperRecord({ helper, distanceKm }: HelperRecordProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const jobs = t('helpers.jobs', { count: helper.jobsCompleted });
+  return (
+    <Row wrap style={{ rowGap: space.xs }}>
+      <Rating average={helper.ratingAvg} count={helper.ratingCount} />
+      <Text variant="small" tone="inkSoft">
+        {typeof distanceKm === 'number' ? `${jobs} · ${format.distance(distanceKm)}` : jobs}
+      </Text>
+      {helper.idChecked && <Tag tone="good" icon={BadgeCheck} label={t('helpers.idChecked')} />}
+    </Row>
+  );
+}
+
+interface HelperCardProps extends HelperRecordProps {
+  onPress?: () => unknown;
+  trailing?: ReactNode;
+  children?: ReactNode;
+}
+
+export function HelperCard({ helper, distanceKm, children, ...row }: HelperCardProps) {
+  const { t } = useTranslation();
+  const photo = usePhotoSource(helper.photoUrl, 'thumbnail');
+  return (
+    <ListRow
+      title={helper.name || t('common.formerNeighbour')}
+      leading={<Avatar size="lg" name={helper.name} source={photo} />}
+      {...row}
+    >
+      <HelperRecord helper={helper} distanceKm={distanceKm} />
+      {children}
+    </ListRow>
+  );
+}

@@ -1,0 +1,16 @@
+import { getThread, listNearbyJobs, listRequestMatches, volunteer } from '@oddjobs/core/api/matching';
+import type { CategoryId } from '@oddjobs/core/categories';
+import { useRead } from '../../api/use-read';
+import { useWrite, type WriteOptions } from '../../api/use-write';
+
+export const useRequestMatches = (requestId: string) =>
+  useRead(listRequestMatches, { params: { requestId } });
+
+export const useNearbyJobs = (categoryId?: CategoryId) => useRead(listNearbyJobs, { query: { categoryId } });
+
+export const useVolunteer = (requestId: string, options: WriteOptions) =>
+  useWrite(async ({ call, refresh, keyFor }) => {
+    const thread = await call(volunteer, { params: { requestId }, body: { key: keyFor(requestId) } });
+    await refresh.put(getThread, thread, { params: { matchId: thread.id } });
+    void refresh.request(requestId);
+  }, options);

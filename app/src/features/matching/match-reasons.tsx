@@ -1,0 +1,19 @@
+import type { MatchReason } from '@oddjobs/core/api/matching';
+import type { Role } from '@oddjobs/core/job-flow';
+import { useTranslation } from 'react-i18next';
+import { Stack } from '../../ui/layout';
+import { Text } from '../../ui/text';
+
+/** Why two people were matched, worded for the one who reads it. */
+export function MatchReasons({ reasons, role }: { reasons: MatchReason[]; role: Role }) {
+  const { t } = useTranslation();
+  if (reasons.length === 0) return null;
+  return (
+    <Stack>
+      <Text variant="label" tone="accent">
+        {t(`matching.why.${role}.title`)}
+      </Text>
+      <Text variant="small">{reasons.map((reason) => t(`matching.why.${role}.${reason}`)).join(' · ')}</Text>
+    </Stack>
+  );
+}

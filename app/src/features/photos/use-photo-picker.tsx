@@ -1,0 +1,72 @@
+import { useCameraPermissions, type CameraType } from 'expo-camera';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { limits } from '@oddjobs/core/limits';
+import { showToast } from '../../ui/toast';
+import { Camera } from './camera';
+import { resizePhoto } from './resize';
+
+interface Options {
+  /** Gets each photo as a resized local JPEG. */
+  onPicked: (uri: string) => unknown;
+  facing?: CameraType;
+  /** How many may be chosen from the gallery at once. */
+  most?: number;
+}
+
+/** `open` starts the camera, or the file picker where the camera is denied. Render `camera` anywhere. */
+export function usePhotoPicker({ onPicked, facing = 'back', most = 1 }: Options) {
+  const { t } = useTranslation();
+  const [, askForCamera] = useCameraPermissions({ get: false });
+  const [cameraOpen, setCameraOpen] = useState(false);
+  const [busy, setBusy] = useState(false);
+
+  const refuseFile = () => showToast.error(t('errors.notAPhoto'));
+
+  async function accept(uri: string) {
+    setCameraOpen(false);
+    setBusy(true);
+    await resizePhoto(uri)
+      .then(onPicked, refuseFile)
+      .finally(() => setBusy(false));
+  }
+
+  async function chooseFiles() {
+    const choice = await launchImageLibraryAsync({
+      allowsMultipleSelection: most > 1,
+      selectionLimit: most,
+    }).catch(() => void refuseFile());
+    const files = choice?.assets ?? [];
+    // Not every system's picker keeps to the limit.
+    if (files.length > most) showToast.error(t('photos.tooMany', { count: most }));
+    for (const { uri, width, height } of files.slice(0, most)) {
+      if (width * height > limits.photoPixels) showToast.error(t('errors.photoTooLarge'));
+      else await accept(uri);
+    }
+  }
+
+  function chooseFilesInstead() {
+    setCameraOpen(false);
+    void chooseFiles();
+  }
+
+  async function open() {
+    Keyboard.dismiss();
+    if ((await askForCamera()).granted) setCameraOpen(true);
+    else chooseFilesInstead();
+  }
+
+  const camera = cameraOpen && (
+    <Camera
+      facing={facing}
+      onTaken={accept}
+      onGallery={chooseFiles}
+      onBroken={chooseFilesInstead}
+      onClose={() => setCameraOpen(false)}
+    />
+  );
+
+  return { open, camera, busy };
+}

@@ -20,13 +20,16 @@ export type InputArgument<E extends Endpoint> = keyof Input<E> extends never ? [
 export type Client = <E extends Endpoint>(endpoint: E, ...input: InputArgument<E>) => Promise<Answer<E>>;
 
 const isErrorBody = (body: unknown): body is ErrorBody =>
-  typeof body === 'object' && body !== null && 'code' in body && String(body.code) in errorStatuses;
+  typeof body === 'object' &&
+  body !== null &&
+  'code' in body &&
+  Object.hasOwn(errorStatuses, String(body.code));
 
 export async function readAnswer(response: HttpResponse) {
   if (response.status === 204) return undefined;
-  if (response.status < 300) return response.json();
-  // A proxy in front of a stopped server answers with a page of its own.
+  // An answer can be cut short, or be the page of a proxy or of a Wi-Fi network's sign-in.
   const body = await response.json().catch(() => undefined);
+  if (response.status < 300 && body !== undefined) return body;
   throw isErrorBody(body) ? new ApiError(body.code, body.fields) : new ApiError('unavailable');
 }
 

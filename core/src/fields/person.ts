@@ -13,12 +13,16 @@ export const email = z
   .max(lengths.email.max, problem('emailInvalid'))
   .pipe(z.email(problem('emailInvalid')));
 
+const INDIAN_DIGITS = 10;
+
 /** In E.164. A number is Indian unless it names another country. */
 export const phone = z.string(problem('phoneRequired')).transform((typed, context) => {
   const tidy = plain(typed).replace(/^\(\+/, '+(');
   if (tidy === '') return reject(context, 'phoneRequired');
   const parsed = parsePhoneNumberFromString(tidy, { defaultCountry: 'IN', extract: false });
-  return parsed?.isValid() ? parsed.format('E.164') : reject(context, 'phoneInvalid');
+  // The library also allows India's shorter and longer service numbers, which are nobody's own.
+  const isService = parsed?.country === 'IN' && parsed.nationalNumber.length !== INDIAN_DIGITS;
+  return parsed?.isValid() && !isService ? parsed.format('E.164') : reject(context, 'phoneInvalid');
 });
 
 export const newPassword = exactText(lengths.password, 'passwordLength');

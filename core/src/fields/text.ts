@@ -40,7 +40,7 @@ export const exactText = ({ min, max }: Range, tooShort: FieldProblem, tooLong =
 export const text = (range: Range, tooShort: FieldProblem, tooLong = tooShort) =>
   z
     .string(problem(range.min > 0 ? tooShort : 'invalid'))
-    .overwrite((value) => (value.replace(INVISIBLE, '').trim() ? value.replace(/\r\n/g, '\n').trim() : ''))
+    .overwrite((value) => (value.replace(INVISIBLE, '').trim() ? value.replace(/\r\n?/g, '\n').trim() : ''))
     .meta({ minLength: range.min, maxLength: range.max })
     .pipe(exactText(range, tooShort, tooLong));
 

@@ -4,6 +4,9 @@ import { refuse } from '@oddjobs/core/errors';
 import { isAtJob, isPinCorrection, type Point } from '@oddjobs/core/geo';
 import { jobFlow, otherRole, type Action } from '@oddjobs/core/job-flow';
 import type { Tx } from '../../context';
+import { addressedTo } from '../matching/match';
+import { rematch } from '../matching/match-request';
+import { notify } from '../notifications/notify';
 import { locate } from '../requests/create';
 import { requireStep } from '../requests/status';
 import { advance } from './advance';
@@ -38,18 +41,35 @@ export async function reportWorkDone(tx: Tx, job: OwnJob) {
   await tellPair(tx, job, { customer: 'workDone' });
 }
 
+/** Tells the helpers who priced the old place, and fills any free places from the new one. */
+async function moveOpenRequest(tx: Tx, job: OwnJob) {
+  const offering = await tx.db
+    .selectFrom('matches')
+    .selectAll()
+    .where((eb) => eb.and({ requestId: job.id, state: 'Offered' }))
+    .execute();
+  await notify(
+    tx,
+    ...offering.map((match) => ({ ...addressedTo('helper', match), kind: 'pinMoved' as const })),
+  );
+  await rematch(tx, job);
+}
+
 export async function correctPin(tx: Tx, job: OwnJob, { addressText, ...pin }: Body<typeof api.correctPin>) {
   const isUnchanged = pin.lat === job.lat && pin.lng === job.lng && addressText === job.addressText;
   if (job.role === 'customer' && isUnchanged) return;
   requireStep(job.role, 'correctPin', job.status);
   if (!isPinCorrection(pin, { lat: job.postedLat, lng: job.postedLng })) refuse('pinTooFar');
 
+  const place = await locate(tx.db, pin);
   await tx.db
     .updateTable('requests')
-    .set({ ...(await locate(tx.db, pin)), addressText })
+    .set({ ...place, addressText })
     .where('id', '=', job.id)
     .execute();
-  if (job.bookedHelperId) await tellPair(tx, job, { helper: 'pinMoved' });
+  if (job.bookedHelperId) return tellPair(tx, job, { helper: 'pinMoved' });
+  // Helpers who are not booked know only the area, so a move within it is nothing to them.
+  if (place.areaLat !== job.areaLat || place.areaLng !== job.areaLng) await moveOpenRequest(tx, job);
 }
 
 export async function openDispute(tx: Tx, job: OwnJob, body: Body<typeof api.openDispute>) {

@@ -51,6 +51,7 @@ async function readBooking(context: Context, job: OwnJob, helperId: string) {
     .selectFrom('reviews')
     .selectAll()
     .where('requestId', '=', job.id)
+    .$if(job.role === 'helper', (own) => own.where('removedAt', 'is', null))
     .executeTakeFirst();
   const proposal = can(job.role, 'reschedule', job.status)
     ? await readOpenProposal(context, job.id)

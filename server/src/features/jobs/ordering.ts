@@ -18,8 +18,11 @@ export const orderBooking = (context: Context, customerId: string, offerId: stri
     const repeated = await findRepeatedOrder(tx.db, wanted);
     if (repeated) return repeated;
 
-    requireStep(match.role, 'book', request.status);
-    await requirePayable(tx, wanted);
+    // An offer has one order, so a try under a later key is a repeat too, even once that order is paid.
+    if (match.role !== 'customer' || offer.state !== 'Accepted') {
+      requireStep(match.role, 'book', request.status);
+      await requirePayable(tx, wanted);
+    }
     return tx.gateway.createOrder(tx, {
       ...wanted,
       kind: 'booking',
@@ -53,15 +56,19 @@ export const orderTip = (
     return { order: await tx.gateway.createOrder(tx, { ...wanted, kind: 'tip', amountPaise, feePaise: 0 }) };
   });
 
-/** Asks the gateway for an order's money with no lock held, then acts on the answer. */
-export async function confirmOrder(context: Context, customerId: string, orderId: string) {
-  const { db, gateway } = context;
-  const order = await transact(context, async (tx) => {
+/** Refuses an order that is unpaid and can no longer be paid. */
+const findLiveOrder = (context: Context, customerId: string, orderId: string) =>
+  transact(context, async (tx) => {
     await lockOwnJob(tx, (await findOwnOrder(tx.db, customerId, orderId)).requestId, customerId);
     const order = await findOwnOrder(tx.db, customerId, orderId);
     if (!isPaid(order)) await requirePayable(tx, order);
     return order;
   });
+
+/** Asks the gateway for an order's money with no lock held, then acts on the answer. */
+export async function confirmOrder(context: Context, customerId: string, orderId: string) {
+  const { db, gateway } = context;
+  const order = await findLiveOrder(context, customerId, orderId);
   if (isPaid(order)) return { ...order, checkoutUrl: null };
 
   const answer = await gateway.confirmPayment(context, order);
@@ -72,5 +79,5 @@ export async function confirmOrder(context: Context, customerId: string, orderId
   if (answer.outcome === 'refused') refuse('paymentRefused');
   if (answer.outcome === 'timedOut') refuse('paymentTimedOut');
   const checkoutUrl = answer.outcome === 'pending' ? answer.checkoutUrl : undefined;
-  return { ...(await findOwnOrder(db, customerId, orderId)), checkoutUrl: checkoutUrl ?? null };
+  return { ...(await findLiveOrder(context, customerId, orderId)), checkoutUrl: checkoutUrl ?? null };
 }

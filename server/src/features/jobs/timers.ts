@@ -22,9 +22,11 @@ const remindToComplete = requestTimer({
   due: bookingsPast('completeReminderAt'),
   async fire(tx, request) {
     // Reminders keep to whole days from the start, and any that a stopped server missed are not sent late.
-    let next = (await findBooking(tx.db, request.id)).completeReminderAt ?? tx.now;
+    const { completeReminderAt, autoCompleteAt } = await findBooking(tx.db, request.id);
+    let next = completeReminderAt ?? tx.now;
     while (next <= tx.now) next = after('completeReminder', next);
-    await updateBooking(tx, request.id, { completeReminderAt: next });
+    const isLast = !autoCompleteAt || next >= autoCompleteAt;
+    await updateBooking(tx, request.id, { completeReminderAt: isLast ? null : next });
     await tellPair(tx, request, { customer: 'completeReminder' });
   },
 });

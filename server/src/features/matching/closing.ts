@@ -1,9 +1,9 @@
 import type { Context, Tx } from '../../context';
 import { transact } from '../../platform/transaction';
-import { signalChange } from '../notifications/notify';
+import { notify, signalChange } from '../notifications/notify';
 import type { JobRequest } from '../requests/request';
 import { requireStep } from '../requests/status';
-import { lockOwnMatch } from './match';
+import { addressedTo, lockOwnMatch } from './match';
 import { rematch } from './match-request';
 
 /**
@@ -52,5 +52,7 @@ export const pass = (context: Context, userId: string, matchId: string) =>
     const { request, match } = await lockOwnMatch(tx, matchId, userId);
     if (match.role === 'helper' && match.closedAt && match.state === 'Withdrawn') return;
     requireStep(match.role, 'pass', request.status);
+    if (match.state === 'Offered')
+      await notify(tx, { ...addressedTo('customer', match), kind: 'offerWithdrawn' });
     await replaceHelper(tx, request, userId);
   });

@@ -1,5 +1,6 @@
 import { refuse } from '@oddjobs/core/errors';
 import { liveStatuses } from '@oddjobs/core/job-flow';
+import { sql } from 'kysely';
 import type { Context, Tx } from '../../context';
 import { transact } from '../../platform/transaction';
 import { requirePassword } from '../accounts/passwords';
@@ -34,6 +35,15 @@ async function eraseContent(tx: Tx, userId: string) {
     .updateTable('offers')
     .set({ note: null })
     .where('matchId', 'in', db.selectFrom('matches').select('id').where('helperId', '=', userId))
+    .execute();
+  await db
+    .updateTable('disputes')
+    .from('matches')
+    .set({ reason: '' })
+    .whereRef('matches.requestId', '=', 'disputes.requestId')
+    .where('matches.id', 'in', matchIdsOf(db, userId))
+    .where('state', '=', 'Accepted')
+    .where(sql`case opened_by when 'customer' then customer_id else helper_id end`, '=', userId)
     .execute();
 }
 

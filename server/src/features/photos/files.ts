@@ -3,6 +3,7 @@ import { refuse } from '@oddjobs/core/errors';
 import type { Context } from '../../context';
 import { cleanPhoto } from '../../platform/media/clean-photo';
 import type { MediaStore } from '../../platform/media/media-store';
+import { transact } from '../../platform/transaction';
 
 const sizes = ['full', 'thumbnail'] as const;
 const SWEEP_BATCH = 500;
@@ -14,10 +15,19 @@ const pathOf = (url: string, size: Size) =>
 
 export const readPhoto = (media: MediaStore, url: string, size: Size) => media.read(pathOf(url, size));
 
-async function store({ db, media, clock }: Context, url: string, files: Record<Size, Buffer>) {
-  await Promise.all(sizes.map((size) => media.write(pathOf(url, size), files[size])));
-  await db.updateTable('uploads').set({ storedAt: clock.now() }).where('url', '=', url).execute();
-}
+/** The first upload to finish stays: others may have agreed to what it shows before a slower one ends. */
+const store = (context: Context, url: string, files: Record<Size, Buffer>) =>
+  transact(context, async ({ db, media, now }) => {
+    const claimed = await db
+      .updateTable('uploads')
+      .set({ storedAt: now })
+      .where('url', '=', url)
+      .where('storedAt', 'is', null)
+      .where('sweepAt', '>', now)
+      .returning('url')
+      .executeTakeFirst();
+    if (claimed) await Promise.all(sizes.map((size) => media.write(pathOf(url, size), files[size])));
+  });
 
 export async function receivePhoto(context: Context, userId: string, url: string, bytes: Readable) {
   const upload = await context.db
@@ -27,7 +37,6 @@ export async function receivePhoto(context: Context, userId: string, url: string
     .where('ownerId', '=', userId)
     .executeTakeFirst();
   if (!upload) refuse('notFound');
-  // A photo never changes once it is stored: others may already have agreed to what it shows.
   if (!upload.storedAt) await store(context, url, await cleanPhoto(bytes));
 }
 

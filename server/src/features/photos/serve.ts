@@ -11,7 +11,7 @@ import { photoUrlOf } from './uploads';
 const findShownPhoto = prepared((db, $: Slots<{ url: string; userId: string; now: Date }>) =>
   db
     .selectFrom('uploads')
-    .select('url')
+    .select(['url', 'ownerId'])
     .where('url', '=', $.url)
     .where('storedAt', 'is not', null)
     .where((eb) => eb('sweepAt', 'is', null).or(eb('ownerId', '=', $.userId).and('sweepAt', '>', $.now))),
@@ -23,13 +23,13 @@ type Admit = (db: Database, subjectId: string, userId: string) => Promise<unknow
 /** Each folder is served by the feature that knows who may see it. Without `admit`, any user may. */
 export function servePhotos(route: Route, { db, media, clock }: Context, folder: PhotoFolder, admit?: Admit) {
   route(getPhotoIn[folder], async ({ userId, params, query, reply }) => {
-    await admit?.(db, params.subjectId, userId);
     const [photo] = await findShownPhoto(db, {
       url: photoUrlOf({ ...params, folder }),
       userId,
       now: clock.now(),
     });
     if (!photo) refuse('notFound');
+    if (photo.ownerId !== userId) await admit?.(db, params.subjectId, userId);
 
     const bytes = await readPhoto(media, photo.url, query.size);
     void reply.type('image/jpeg').headers({

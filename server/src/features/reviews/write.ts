@@ -55,7 +55,7 @@ export const editReview = (
 ) =>
   transact(context, async (tx) => {
     const { review } = await lockForReview(tx, authorId, requestId);
-    if (!review) refuse('notFound');
+    if (!review || review.removedAt) refuse('notFound');
     if (review.editableUntil <= tx.now) refuse('reviewLocked');
 
     await tx.db.updateTable('reviews').set(body).where('id', '=', review.id).execute();

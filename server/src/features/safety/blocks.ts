@@ -1,5 +1,5 @@
 import type { PageQuery } from '@oddjobs/core/fields/page';
-import { can } from '@oddjobs/core/job-flow';
+import { can, liveStatuses } from '@oddjobs/core/job-flow';
 import { firstName } from '@oddjobs/core/names';
 import type { Context, Tx } from '../../context';
 import type { Database } from '../../platform/database/database';
@@ -11,6 +11,7 @@ import { replaceHelper } from '../matching/closing';
 import type { Match } from '../matching/match';
 import { signalChange } from '../notifications/notify';
 import { lockRequest } from '../requests/request';
+import { statusIn } from '../requests/status';
 import { findAcquaintance } from './acquaintance';
 
 /** Ends what a pair has going on one request. After Arrived, money is at stake, so only the chat closes. */
@@ -25,13 +26,25 @@ async function separate(tx: Tx, blockerId: string, match: Match) {
   signalChange(tx, request.id, [match.customerId, match.helperId]);
 }
 
+/** Waits for a posting or a re-matching for either of the two, which could otherwise match them unseen. */
+async function holdOffMatching({ db }: Tx, pair: string[]) {
+  await db.selectFrom('users').select('id').where('id', 'in', pair).orderBy('id').forShare().execute();
+  await db
+    .selectFrom('requests')
+    .select('id')
+    .where('customerId', 'in', pair)
+    .where((eb) => eb.or([statusIn(['Open']), statusIn(liveStatuses)]))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
 export const block = (context: Context, blockerId: string, blockedId: string) =>
   transact(context, async (tx) => {
     const { db, now } = tx;
     const pair = [blockerId, blockedId];
     await findAcquaintance(db, blockerId, blockedId);
-    // Waits for a posting by either, which could otherwise match them unseen.
-    await db.selectFrom('users').select('id').where('id', 'in', pair).orderBy('id').forShare().execute();
+    await holdOffMatching(tx, pair);
     await db
       .insertInto('blocks')
       .values({ blockerId, blockedId, createdAt: now })

@@ -50,6 +50,14 @@ export async function fileReport(
   reporterId: string,
   { subject, ...report }: Body<typeof api.report>,
 ) {
+  // Looked for first, as what was reported may since have been blocked or taken down.
+  const earlier = await db
+    .selectFrom('reports')
+    .select('id')
+    .where((eb) => eb.and({ reporterId, key: report.key }))
+    .executeTakeFirst();
+  if (earlier) return earlier;
+
   await rates.count('reportsByAccount', reporterId);
   const evidence = await gatherEvidence(db, reporterId, subject);
   if (evidence.authorId === reporterId) refuse('notAllowed');

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { arrive, completeJob, startJob } from '@oddjobs/core/api/jobs';
+import { listMyMatches } from '@oddjobs/core/api/matching';
 import sharp from 'sharp';
 import { becomeHelper, fund, offer, post } from '../../dev/server/people/errands';
 import { signUp } from '../../dev/server/people/person';
@@ -85,4 +86,13 @@ export async function jobAt(server, stage, given = {}) {
     if (name === stage) return job;
   }
   throw new Error(`No stage is called ${stage}`);
+}
+
+/** An Offered job whose `rival` is a second helper, with a match and a ₹600 offer of their own. */
+export async function contestedJob(server, { spot = freshSpot(), ...given } = {}) {
+  const helper = await newHelper(server, spot, { name: 'Imran Shaikh' });
+  const job = await jobAt(server, 'Offered', { spot, ...given });
+  const [{ id: matchId }] = (await helper.call(listMyMatches, { query: {} })).items;
+  const { id: offerId } = await offer(helper, matchId, { amountPaise: 600_00 });
+  return { ...job, rival: { helper, matchId, offerId } };
 }

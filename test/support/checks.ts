@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import { getJob } from '@oddjobs/core/api/jobs';
+import { listRequestMatches } from '@oddjobs/core/api/matching';
+import { listNotifications } from '@oddjobs/core/api/notifications';
+import { ApiError } from '@oddjobs/core/errors';
+import { sql } from 'kysely';
+import { expect } from 'vitest';
+
+// Tests spell out their own numbers, so that a wrong limit in the product cannot agree with itself.
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export const fromNow = (server, ms) => new Date(server.clock.now().getTime() + ms).toISOString();
+
+export const keyed = (body = {}) => ({ key: randomUUID(), ...body });
+
+/** How a call ends: 'ok', its problems by field, or else the code of its refusal. */
+export const outcome = (call) =>
+  call.then(
+    () => 'ok',
+    (error) => (error instanceof ApiError ? (error.fields ?? error.code) : Promise.reject(error)),
+  );
+
+/** Makes a call as a triple tap and then as a retry. All four must get the same answer, which it gives. */
+export async function repeatedly(call) {
+  const [first, ...others] = [...(await Promise.all([call(), call(), call()])), await call()];
+  expect(others).toEqual([first, first, first]);
+  return first;
+}
+
+/** A person's notifications of one kind, newest first. */
+export async function notices(person, kind) {
+  const { items } = await person.call(listNotifications, { query: { limit: 100 } });
+  return items.filter((notice) => notice.kind === kind);
+}
+
+export const viewOf = (job, person = job.customer) => person.call(getJob, { params: job.params });
+
+export const statusOf = async (job) => (await viewOf(job)).status;
+
+export const matchesOf = ({ customer, params }) => customer.call(listRequestMatches, { params });
+
+const until = (server, condition) =>
+  expect
+    .poll(async () => (await sql`select ${condition} as met`.execute(server.db)).rows[0].met, {
+      timeout: 20_000,
+    })
+    .toBe(true);
+
+export const tasksDone = (server) => until(server, sql`not exists (select from graphile_worker.jobs)`);
+
+export const someoneWaitsForALock = (server) =>
+  until(
+    server,
+    sql`exists (select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock')`,
+  );

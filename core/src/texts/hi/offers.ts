@@ -1,4 +1,76 @@
 import type { offers as english } from '../en/offers';
 import type { Translation } from '../languages';
 
-export const offers: Translation<typeof english> = {};
+export const offers: Translation<typeof english> = {
+  view: 'ऑफ़र देखें',
+  change: 'ऑफ़र बदलें',
+  yourPrice: 'आपका दाम',
+  starts: 'काम शुरू: {{when}}',
+  timePassed: 'इसका समय निकल गया है ({{when}})। चैट में नया समय तय करें',
+  expires: '{{when}} तक खुला है',
+  states: {
+    Active: 'ऑफ़र',
+    Replaced: 'बदला गया',
+    Withdrawn: 'वापस लिया',
+    Declined: 'नामंज़ूर',
+    Expired: 'समय निकल गया',
+    Accepted: 'मंज़ूर',
+  },
+  cost: {
+    customer: '+ {{fee}} सेवा शुल्क = कुल {{total}}',
+    helper: 'पूरी रकम आपकी। ग्राहक {{total}} देंगे',
+  },
+  make: {
+    title: 'ऑफ़र दें',
+    budget: 'ग्राहक का बजट {{amount}} है',
+    youReceive: 'आपको मिलेंगे',
+    customerPays: 'ग्राहक देंगे',
+    note: 'नोट',
+    noteExample: 'दाम में क्या शामिल है, आप क्या लाएँगे',
+    time: 'आप कब शुरू कर सकते हैं',
+    preferred: 'ग्राहक की पसंद: {{when}}',
+    addTime: 'समय जोड़ें',
+    removeTime: 'समय हटाएँ',
+    day: 'दिन',
+    timeOfDay: 'समय',
+    replaces: 'यह आपके {{amount}} के ऑफ़र की जगह लेगा।',
+    lasts: 'ऑफ़र 48 घंटे खुला रहता है। बुकिंग होने तक आप इसे वापस ले सकते हैं।',
+    send: 'ऑफ़र भेजें',
+    sent: 'ऑफ़र भेज दिया',
+    closed: 'आपके पास के नए अनुरोध होम पर दिखेंगे।',
+  },
+  counter: {
+    title: 'दाम सुझाएँ',
+    intro: 'मददगार एक टैप में आपका दाम मान सकते हैं। तब तक उनका {{amount}} का ऑफ़र खुला रहेगा।',
+    withFee: 'सेवा शुल्क के साथ आप {{total}} देंगे',
+    send: 'दाम भेजें',
+    accept: '{{amount}} मंज़ूर करें',
+    seenBy: {
+      customer: 'आपने {{amount}} का दाम सुझाया है। मददगार के जवाब का इंतज़ार है।',
+      helper: 'ग्राहक ने {{amount}} का दाम सुझाया है।',
+    },
+  },
+  withdraw: {
+    action: 'वापस लें',
+    question: '{{amount}} का ऑफ़र वापस लें?',
+    consequence: 'ग्राहक इसे बुक नहीं कर पाएँगे। अनुरोध खुला रहने तक आप फिर ऑफ़र दे सकते हैं।',
+    confirm: 'ऑफ़र वापस लें',
+  },
+  decline: {
+    action: 'मना करें',
+    question: '{{amount}} के इस ऑफ़र को मना करें?',
+    consequence: 'हम मददगार को बता देंगे। वे आपको दूसरा ऑफ़र भेज सकते हैं।',
+    confirm: 'ऑफ़र को मना करें',
+  },
+  review: {
+    title: 'ऑफ़र जाँचें',
+    accept: 'मंज़ूर करें और पैसे दें',
+    heldTitle: 'काम होने तक आपके पैसे सुरक्षित रखे रहेंगे',
+    held: 'मददगार को पैसे आपके “पूरा हुआ” दबाने पर मिलेंगे, या कोई समस्या न बताने पर काम शुरू होने के 72 घंटे बाद। उनके पहुँचने से पहले रद्द करने पर पूरे {{total}} वापस मिलेंगे।',
+    none: 'अभी कोई ऑफ़र नहीं',
+    noneNext: 'ऑफ़र आते ही हम आपको बताएँगे।',
+    goneNext: 'ताज़ा हाल जानने के लिए अनुरोध देखें।',
+    seeRequest: 'अनुरोध देखें',
+    booked: 'बुकिंग पक्की। आपके पैसे सुरक्षित रखे हैं',
+  },
+};

@@ -1,0 +1,85 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { claimTransfer } from '@oddjobs/core/api/money';
+import type { Order } from '@oddjobs/core/api/payments';
+import { formatRupees } from '@oddjobs/core/money';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { showOnForm } from '../../api/use-write';
+import { Button } from '../../ui/button';
+import { Stack } from '../../ui/layout';
+import { Section } from '../../ui/section';
+import { TextField } from '../../ui/text-field';
+import { ClaimNotice } from './claim-notice';
+import { useClaimTransfer, type TransferAccount, type TransferClaim } from './data';
+import { TransferDetails } from './transfer-details';
+
+const referenceForm = claimTransfer.body.pick({ reference: true });
+
+interface ClaimProps {
+  order: Order;
+  claim: TransferClaim | null;
+  onDone?: () => void;
+}
+
+function ReferenceForm({ order, claim, onDone }: ClaimProps) {
+  const { t } = useTranslation();
+  const form = useForm({
+    resolver: zodResolver(referenceForm),
+    defaultValues: { reference: claim?.reference ?? '' },
+  });
+  const send = useClaimTransfer(order, { onDone, onError: showOnForm(form) });
+  const submit = form.handleSubmit(({ reference }) => send.run(reference));
+  return (
+    <Stack gap="lg">
+      <TextField
+        control={form.control}
+        name="reference"
+        kind="capitals"
+        label={t('money.transfer.reference')}
+        hint={t('money.transfer.referenceHint')}
+        onDone={submit}
+      />
+      <Button label={t('money.transfer.send')} {...send.state} onPress={submit} />
+    </Stack>
+  );
+}
+
+/** Shows no account to pay to, so that nobody pays twice. */
+function WhileChecking({ onDone, ...transfer }: Required<ClaimProps>) {
+  const { t } = useTranslation();
+  const [correcting, setCorrecting] = useState(false);
+  if (correcting) return <ReferenceForm {...transfer} onDone={() => setCorrecting(false)} />;
+  return (
+    <Stack gap="sm">
+      <Button label={t('common.done')} onPress={onDone} />
+      <Button variant="quiet" label={t('money.transfer.correct')} onPress={() => setCorrecting(true)} />
+    </Stack>
+  );
+}
+
+export function PayByTransfer({
+  order,
+  claim,
+  account,
+  onDone,
+}: Required<ClaimProps> & { account: TransferAccount }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {claim && <ClaimNotice order={order} claim={claim} />}
+      {claim?.state === 'Checking' ? (
+        <WhileChecking order={order} claim={claim} onDone={onDone} />
+      ) : (
+        <>
+          <Section title={t('money.transfer.sendMoney', { total: formatRupees(order.totalPaise) })}>
+            <TransferDetails account={account} />
+          </Section>
+          <Section title={t('money.transfer.tellUs')}>
+            <ReferenceForm order={order} claim={claim} />
+          </Section>
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { getThread } from '@oddjobs/core/api/matching';
+import { counterOffer, declineOffer, makeOffer, withdrawOffer, type Offer } from '@oddjobs/core/api/offers';
+import { createBookingOrder, type Order } from '@oddjobs/core/api/payments';
+import { useRead } from '../../api/use-read';
+import { useWrite, type WriteOptions } from '../../api/use-write';
+import type { Terms } from './terms';
+
+export interface OfferOnRequest {
+  offer: Offer;
+  requestId: string;
+}
+
+export const useThread = (matchId: string | null | undefined) =>
+  useRead(getThread, matchId ? { params: { matchId } } : null);
+
+export const useMakeOffer = (matchId: string, requestId: string, options: WriteOptions) =>
+  useWrite(async ({ call, refresh, keyFor }, terms: Terms) => {
+    await call(makeOffer, { params: { matchId }, body: { ...terms, key: keyFor(terms) } });
+    await refresh.request(requestId);
+  }, options);
+
+const endings = { withdraw: withdrawOffer, decline: declineOffer };
+
+export type Ending = keyof typeof endings;
+
+export const useEndOffer = ({ offer, requestId }: OfferOnRequest, options: WriteOptions) =>
+  useWrite(async ({ call, refresh }, ending: Ending) => {
+    await call(endings[ending], { params: { offerId: offer.id } });
+    await refresh.request(requestId);
+  }, options);
+
+export const useCounterOffer = ({ offer, requestId }: OfferOnRequest, options: WriteOptions) =>
+  useWrite(async ({ call, refresh, keyFor }, amountPaise: number) => {
+    const body = { amountPaise, key: keyFor([offer.id, amountPaise]) };
+    await call(counterOffer, { params: { offerId: offer.id }, body });
+    await refresh.request(requestId);
+  }, options);
+
+export const useAcceptOffer = (options: WriteOptions<Order>) =>
+  useWrite(
+    ({ call, keyFor }, offerId: string) =>
+      call(createBookingOrder, { params: { offerId }, body: { key: keyFor(offerId) } }),
+    options,
+  );

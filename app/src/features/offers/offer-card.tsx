@@ -1,0 +1,105 @@
+import type { Role } from '@oddjobs/core/job-flow';
+import { formatRupees } from '@oddjobs/core/money';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../device/device';
+import { useAppNavigation } from '../../navigation/routes';
+import { Button } from '../../ui/button';
+import { Row, Stack } from '../../ui/layout';
+import { Money } from '../../ui/money';
+import { Panel } from '../../ui/panel';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
+import { showToast } from '../../ui/toast';
+import { CounterNotice } from './counter-notice';
+import { CustomerAnswers } from './customer-answers';
+import { useMakeOffer, type OfferOnRequest } from './data';
+import { EndOfferButton } from './end-offer-button';
+import { OfferFacts } from './offer-facts';
+import { OfferTag } from './offer-tag';
+import { repriced } from './terms';
+
+function CustomerActions(subject: OfferOnRequest) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { matchId } = subject.offer;
+  return (
+    <Stack gap="xs">
+      <Button label={t('offers.view')} onPress={() => navigation.navigate('OfferReview', { matchId })} />
+      <CustomerAnswers {...subject} />
+    </Stack>
+  );
+}
+
+function HelperActions({ offer, requestId }: OfferOnRequest) {
+  const { t } = useTranslation();
+  const { now } = useDevice();
+  const navigation = useAppNavigation();
+  const { matchId, counterPaise } = offer;
+  const agree = useMakeOffer(matchId, requestId, { onDone: () => showToast.success(t('offers.make.sent')) });
+  return (
+    <Stack gap="xs">
+      {counterPaise !== null && (
+        <Button
+          label={t('offers.counter.accept', { amount: formatRupees(counterPaise) })}
+          {...agree.state}
+          onPress={() => agree.run(repriced(offer, counterPaise, now()))}
+        />
+      )}
+      <Row wrap gap="none">
+        <Button
+          grow
+          variant="quiet"
+          label={t('offers.change')}
+          onPress={() => navigation.navigate('MakeOffer', { matchId })}
+        />
+        <EndOfferButton offer={offer} requestId={requestId} ending="withdraw" />
+      </Row>
+    </Stack>
+  );
+}
+
+interface OfferCardProps extends OfferOnRequest {
+  role: Role;
+  /** Goes on top: who made the offer. */
+  children?: ReactNode;
+}
+
+export function OfferCard({ offer, requestId, role, children }: OfferCardProps) {
+  const { t } = useTranslation();
+  const open = offer.state === 'Active';
+  const stands = open || offer.state === 'Accepted';
+  const whoseTurn: Role = offer.counterPaise === null ? 'customer' : 'helper';
+  const Actions = role === 'customer' ? CustomerActions : HelperActions;
+  return (
+    <Panel accent={open && role === whoseTurn} style={open && { paddingBottom: space.xs }}>
+      {children}
+      <Stack>
+        <Row wrap justify="space-between">
+          <Money
+            paise={offer.amountPaise}
+            variant={stands ? 'title' : 'heading'}
+            tone={stands ? 'ink' : 'inkSoft'}
+          />
+          <OfferTag offer={offer} />
+        </Row>
+        {stands && (
+          <Text variant="small" tone="inkSoft">
+            {t(`offers.cost.${role}`, {
+              fee: formatRupees(offer.feePaise),
+              total: formatRupees(offer.totalPaise),
+            })}
+          </Text>
+        )}
+      </Stack>
+      {open && (
+        <>
+          <OfferFacts offer={offer} />
+          <CounterNotice offer={offer} role={role} />
+          <Actions offer={offer} requestId={requestId} />
+        </>
+      )}
+      {offer.state === 'Accepted' && offer.note ? <Text>{offer.note}</Text> : null}
+    </Panel>
+  );
+}

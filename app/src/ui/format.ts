@@ -35,6 +35,8 @@ export function createFormat(language: Language, t: TFunction) {
 
   const date = (when: When) => print(when, `${dayAndMonth} yyyy`);
 
+  const shortDate = (when: When) => print(when, dayAndMonth);
+
   const time = (when: When) =>
     t(`ui.clock.${partOfDay(dateOf(when).getHours())}`, {
       time: print(when, 'h:mm'),
@@ -46,7 +48,7 @@ export function createFormat(language: Language, t: TFunction) {
     if (ahead === 0) return t('ui.today');
     if (ahead === -1) return t('ui.yesterday');
     // Hindi has one word for yesterday and tomorrow, so its text adds the date.
-    if (ahead === 1) return t('ui.tomorrow', { date: print(when, dayAndMonth) });
+    if (ahead === 1) return t('ui.tomorrow', { date: shortDate(when) });
     return dateOf(when).getFullYear() === now.getFullYear() ? print(when, `EEE, ${dayAndMonth}`) : date(when);
   }
 
@@ -65,7 +67,7 @@ export function createFormat(language: Language, t: TFunction) {
   const distance = (km: number) =>
     km < 1 ? t('ui.underOneKm') : t('common.km', { km: Math.round(km * 10) / 10 });
 
-  return { date, time, day, dayAndTime, timeWindow, ago, distance };
+  return { date, shortDate, time, day, dayAndTime, timeWindow, ago, distance };
 }
 
 export function useFormat() {

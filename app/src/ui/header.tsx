@@ -10,6 +10,7 @@ import { IconButton } from './icon-button';
 import { Row, Stack } from './layout';
 import { MOST_FIXED_TEXT_SCALE, Text } from './text';
 import { space, useTheme } from './theme';
+import { Touchable } from './touchable';
 
 interface HeaderProps {
   title: string;
@@ -19,10 +20,50 @@ interface HeaderProps {
   leading?: ReactNode;
   /** After the title: IconButtons or a Link. */
   actions?: ReactNode;
+  /** Cuts the title and subtitle to a line each, for when they are a user's words. */
+  oneLine?: boolean;
+  /** Makes the title, with what leads it, a button. */
+  onPress?: () => void;
 }
 
-function Bar({ title, subtitle, onBack, leading, actions, onCloth }: HeaderProps & { onCloth?: boolean }) {
+function Bar({
+  title,
+  subtitle,
+  onBack,
+  leading,
+  actions,
+  oneLine,
+  onPress,
+  onCloth,
+}: HeaderProps & { onCloth?: boolean }) {
   const { t } = useTranslation();
+  const numberOfLines = oneLine ? 1 : undefined;
+  const titles = (
+    <Row grow gap="md" style={{ paddingLeft: onBack ? space.xs : space.md, paddingRight: space.sm }}>
+      {leading}
+      <Stack grow>
+        <Text
+          heading={1}
+          variant={onBack && !onCloth ? 'heading' : 'title'}
+          tone={onCloth ? 'onCloth' : 'ink'}
+          numberOfLines={numberOfLines}
+          maxFontSizeMultiplier={MOST_FIXED_TEXT_SCALE}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text
+            variant="small"
+            tone={onCloth ? 'onCloth' : 'inkSoft'}
+            numberOfLines={numberOfLines}
+            maxFontSizeMultiplier={MOST_FIXED_TEXT_SCALE}
+          >
+            {subtitle}
+          </Text>
+        ) : null}
+      </Stack>
+    </Row>
+  );
   return (
     <Row gap="none" padding="xs" style={styles.bar}>
       {onBack && (
@@ -33,28 +74,13 @@ function Bar({ title, subtitle, onBack, leading, actions, onCloth }: HeaderProps
           onPress={onBack}
         />
       )}
-      <Row grow gap="md" style={{ paddingLeft: onBack ? space.xs : space.md, paddingRight: space.sm }}>
-        {leading}
-        <Stack grow>
-          <Text
-            heading={1}
-            variant={onBack && !onCloth ? 'heading' : 'title'}
-            tone={onCloth ? 'onCloth' : 'ink'}
-            maxFontSizeMultiplier={MOST_FIXED_TEXT_SCALE}
-          >
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text
-              variant="small"
-              tone={onCloth ? 'onCloth' : 'inkSoft'}
-              maxFontSizeMultiplier={MOST_FIXED_TEXT_SCALE}
-            >
-              {subtitle}
-            </Text>
-          ) : null}
-        </Stack>
-      </Row>
+      {onPress ? (
+        <Touchable feedback="fade" onPress={() => onPress()} style={styles.titleButton}>
+          {titles}
+        </Touchable>
+      ) : (
+        titles
+      )}
       {actions}
     </Row>
   );
@@ -94,5 +120,6 @@ export function ClothHeader({ children, ...props }: HeaderProps & { children?: R
 
 const styles = StyleSheet.create({
   bar: { minHeight: 56 },
+  titleButton: { flex: 1, flexDirection: 'row' },
   extra: { paddingHorizontal: space.lg },
 });

@@ -1,10 +1,12 @@
 import { fileURLToPath } from 'node:url';
 import { ApiError } from '@oddjobs/core/errors';
+import { addOperator } from '@oddjobs/server/backoffice/operators/accounts';
 import { createDiskMediaStore } from '@oddjobs/server/platform/media/disk-media-store';
 import { prepareDatabase } from '@oddjobs/server/prepare-database';
 import { buildServer } from '@oddjobs/server/server';
 import { pino } from 'pino';
 import pretty from 'pino-pretty';
+import { demoOperator } from './demo/neighbourhood';
 import { seedDemo } from './demo/seed';
 import { serveControls } from './serve-controls';
 import { sendFakeRefund } from './stand-ins/fake-payment-gateway';
@@ -33,5 +35,7 @@ export async function startDevServer(databaseUrl: string, address: { host: strin
 
   const hasUsers = await server.context.db.selectFrom('users').select('id').limit(1).executeTakeFirst();
   if (!hasUsers) await seedDemo(`http://127.0.0.1:${address.port}`, standIns.clock);
+  const hasOperators = await server.context.db.selectFrom('operators').select('id').executeTakeFirst();
+  if (!hasOperators) await addOperator(server.context.db, demoOperator);
   return server;
 }

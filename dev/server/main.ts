@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import closeWithGrace from 'close-with-grace';
 import { createDatabaseIfMissing } from './databases';
-import { DEMO_PASSWORD, signIns } from './demo/neighbourhood';
+import { DEMO_PASSWORD, demoOperator, signIns } from './demo/neighbourhood';
 import { startDevServer } from './dev-server';
 import { devDatabaseUrl, devPort } from './environment';
 
@@ -55,8 +55,10 @@ if (expo) expo.on('exit', () => expo.killed || shutdown.close());
 console.log(`
 Odd Jobs is running, with demo data. Ctrl-C stops it.
 ${app === 'browser' ? `\n  Open the app   http://localhost:${appPort}   (each tab has its own sign-in)` : ''}
+  Back office    http://127.0.0.1:${devPort}/backoffice
   API            ${serverUrl}/openapi.json
 
 Demo sign-ins, all with the password "${DEMO_PASSWORD}":
 ${signIns.map(({ email, role }) => `  ${email.padEnd(24)}${role}`).join('\n')}
+  ${demoOperator.email.padEnd(24)}operator, in the back office
 `);

@@ -1,4 +1,5 @@
 import type { TaskList } from 'graphile-worker';
+import { backOffice } from './backoffice/feature';
 import type { Context, Feature, Parts } from './context';
 import { accounts } from './features/accounts/feature';
 import { admitUser } from './features/accounts/sessions';
@@ -46,6 +47,7 @@ const features: Feature[] = [
   reviews,
   safety,
   personalData,
+  backOffice,
 ];
 
 /** Last feature first: a job expires before it is matched again, and what that leaves to push or erase follows. */

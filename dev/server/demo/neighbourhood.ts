@@ -86,3 +86,5 @@ export const signIns = [
   ...customers.slice(0, 1).map((name) => ({ name, role: 'customer' })),
   ...helpers.map(({ name, categories }) => ({ name, role: `helper: ${categories.join(', ')}` })),
 ].map((person) => ({ ...person, email: emailOf(person.name), password: DEMO_PASSWORD }));
+
+export const demoOperator = { name: 'Demo operator', email: emailOf('Operator'), password: DEMO_PASSWORD };

@@ -1,0 +1,81 @@
+import { transferReference } from '@oddjobs/core/fields/bank';
+import { formatRupees } from '@oddjobs/core/money';
+import * as z from 'zod';
+import { markBounced, markFailed, markPaid, type readBatch } from '../../features/money/batches';
+import { read, type Action } from '../action';
+import { ActionForm, Field } from '../ui/form';
+import { userName } from '../ui/words';
+
+export type Row = Awaited<ReturnType<typeof readBatch>>['rows'][number];
+
+const marked = (
+  outcome: string,
+  { userId, requestId, amountPaise }: Awaited<ReturnType<typeof markPaid>>,
+) => ({
+  summary: `Marked ${formatRupees(amountPaise)} as ${outcome}`,
+  userId,
+  requestId,
+});
+
+const paid: Action = {
+  name: 'markPaid',
+  label: 'Mark as paid',
+  async run(tx, { subjectId, note, typed }) {
+    const { reference } = read(z.object({ reference: transferReference }), typed);
+    return marked(`paid, with reference ${reference}`, await markPaid(tx, subjectId, reference, note));
+  },
+};
+
+const failed: Action = {
+  name: 'markFailed',
+  label: 'Mark as failed',
+  isDestructive: true,
+  run: async (tx, { subjectId, note }) =>
+    marked('failed, so it is due again', await markFailed(tx, subjectId, note)),
+};
+
+const bounced: Action = {
+  name: 'markBounced',
+  label: 'The bank returned it',
+  isDestructive: true,
+  run: async (tx, { subjectId, note }) =>
+    marked('returned by the bank, so it is due again', await markBounced(tx, subjectId, note)),
+};
+
+export const rowActions = [paid, failed, bounced];
+
+export function RowDecisions({ id, state, name, amountPaise, destination }: Row) {
+  const form = { subjectId: id, told: 'They' };
+  return (
+    <>
+      <h2>
+        {formatRupees(amountPaise)} to {userName(name)}
+      </h2>
+      <small>{destination}</small>
+      <small>{id}</small>
+      {state === 'Paid' ? (
+        <ActionForm
+          {...form}
+          action={bounced}
+          effect="Only once the money is back on the statement, since it will be sent again."
+        />
+      ) : (
+        <>
+          <ActionForm
+            {...form}
+            action={paid}
+            effect="Once the bank has sent it."
+            usualReason="Sent by bank transfer"
+          >
+            <Field name="reference" label="Bank's reference" />
+          </ActionForm>
+          <ActionForm
+            {...form}
+            action={failed}
+            effect="Only once the bank has refused it, since it will be sent again."
+          />
+        </>
+      )}
+    </>
+  );
+}

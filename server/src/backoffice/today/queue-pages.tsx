@@ -1,0 +1,34 @@
+import type { Page } from '../page';
+import { Layout } from '../ui/layout';
+import { Pager, Table } from '../ui/table';
+import { formatMoment } from '../ui/words';
+import type { Item } from './queue';
+import { queues } from './queues';
+
+export const QueueTable = ({ items }: { items: Item[] }) => (
+  <div class="queue">
+    <Table
+      rows={items}
+      empty="Nothing is waiting."
+      columns={{
+        About: ({ href, name }) => <a href={href}>{name}</a>,
+        Details: ({ detail }) => <span class="clamped">{detail}</span>,
+        Since: ({ since }) => formatMoment(since),
+      }}
+      figures={['Since']}
+    />
+  </div>
+);
+
+export const queuePages = queues.map(({ path, title, advice, list }): Page => ({
+  path,
+  async show(context, { paging }) {
+    const { items, nextCursor } = await list(context, paging);
+    return (
+      <Layout title={title} lead={advice}>
+        <QueueTable items={items} />
+        <Pager nextCursor={nextCursor} />
+      </Layout>
+    );
+  },
+}));

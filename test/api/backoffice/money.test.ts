@@ -1,0 +1,88 @@
+import { getEarnings } from '@oddjobs/core/api/money';
+import { parse } from 'csv-parse/sync';
+import { expect, test } from 'vitest';
+import { balancesOf } from '../../support/books';
+import { notices, statusOf } from '../../support/checks';
+import { browse, newOperator } from '../../support/operator';
+import { jobAt } from '../../support/scenes';
+import { serverForFile } from '../../support/server-for-file';
+import { claim, freshReference, orderedJob } from '../money/money-scenes';
+import { userPath } from './support';
+
+const server = await serverForFile();
+const operator = await newOperator(server);
+
+const statement = { amount: '₹ 550.00', holderName: 'Asha Rao', upiId: 'asha@okbank' };
+
+const orderPath = ({ orderId }) => `/backoffice/orders/${orderId}`;
+const record = (job, fields) => operator.act(orderPath(job), 'recordTransfer', { ...statement, ...fields });
+const startBatch = async () => (await operator.act('/backoffice/payouts', 'startBatch')).link('Batch of');
+const fileOf = async (batch) => parse((await operator.open(`${batch}/csv`)).html, { columns: true });
+
+test('a reference is rejected, and the next is recorded and books the job', async () => {
+  const job = await orderedJob(server);
+  const { reference } = await claim(job);
+  expect((await operator.open('/backoffice')).link(reference)).toBe(orderPath(job));
+  await operator.act(orderPath(job), 'rejectTransfer', { reason: 'Not on the statement' });
+  expect(await notices(job.customer, 'transferRejected')).toMatchObject([{ note: 'Not on the statement' }]);
+
+  const rival = await orderedJob(server);
+  await claim(rival, (await claim(job)).reference);
+  expect((await operator.open(orderPath(job))).text).toContain('Another order names this reference too');
+  await expect(record(job, { upiId: '' })).rejects.toThrow('Enter a UPI ID');
+  await expect(record(job, { accountNumber: '123456789' })).rejects.toThrow('not both');
+  await expect(record(job, { amount: '9'.repeat(12) })).rejects.toThrow('at most ₹1,00,00,000');
+  expect((await record(job)).outcome).toContain('the job is booked');
+  expect([await statusOf(job), await statusOf(rival)]).toEqual(['Booked', 'Open']);
+  expect((await operator.open('/backoffice/transfers')).text).toContain('Nothing is waiting');
+});
+
+test('a wrong amount that nobody claimed is typed twice, goes back, fails, and goes to another account', async () => {
+  const job = await orderedJob(server);
+  const line = { reference: freshReference(), amount: '5,500' };
+  await expect(record(job, line)).rejects.toThrow('₹5,500 is not the amount due');
+  await record(job, { ...line, amountAgain: '5500' });
+  await expect(record(job, { ...line, amount: '550' })).rejects.toThrow('already given');
+  expect(await balancesOf(server, job.requestId)).toEqual({ outside: -5500_00, refundable: 5500_00 });
+
+  await operator.act(await startBatch(), 'markFailed', { reason: 'No such UPI ID' });
+  const refund = (await operator.open('/backoffice/refunds')).link('Asha Rao');
+  await operator.act(refund, 'redirectRefund', {
+    holderName: 'A Rao',
+    accountNumber: '0012 3456 789',
+    ifsc: 'hdfc0001234',
+  });
+  expect((await operator.open('/backoffice/refunds')).text).toContain('Nothing is waiting');
+
+  const batch = await startBatch();
+  expect(await fileOf(batch)).toMatchObject([{ 'Account number': '00123456789', 'Amount (INR)': '5500.00' }]);
+  await operator.act(batch, 'markPaid', { reference: freshReference() });
+  expect(await balancesOf(server, job.requestId)).toEqual({});
+});
+
+test('a batch starts once, each row is marked once, and one that comes back is due again', async () => {
+  const helpers = [(await jobAt(server, 'Completed')).helper, (await jobAt(server, 'Completed')).helper];
+  const owed = () => Promise.all(helpers.map(async (helper) => (await helper.call(getEarnings)).owedPaise));
+  const late = await operator.fill('/backoffice/payouts', 'startBatch');
+  const batch = await startBatch();
+  expect((await operator.open('/backoffice/payouts', { form: late })).outcome).toContain('Nothing is due');
+  expect(await fileOf(batch)).toHaveLength(2);
+  expect((await browse(server.url).open(`${batch}/csv`)).path).toContain('/sign-in');
+  expect((await operator.open(batch)).html).not.toContain(helpers[0].phone.slice(-10));
+
+  const failure = await operator.fill(batch, 'markFailed');
+  await expect(operator.act(batch, 'markPaid', { reference: '12' })).rejects.toThrow('12-digit');
+  const reference = freshReference();
+  const page = await operator.act(batch, 'markPaid', { reference });
+  expect((await operator.open(batch, { form: failure })).status).toBe(409);
+  expect(await fileOf(batch)).toHaveLength(1);
+  expect(helpers.map(userPath)).toContain(
+    (await operator.open(`/backoffice/search?q=${reference}`)).link('Ravi'),
+  );
+
+  expect((await operator.act(batch, 'markPaid', { reference: freshReference() })).intents).toEqual([]);
+  expect(await owed()).toEqual([0, 0]);
+  await operator.act(batch + page.link('Came back?'), 'markBounced');
+  expect((await owed()).sort()).toEqual([0, 500_00]);
+  expect((await operator.open('/backoffice')).text).toContain('The books balance');
+});

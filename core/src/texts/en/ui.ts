@@ -30,6 +30,12 @@ export const ui = {
   hoursAgo_one: '{{count}} hour ago',
   hoursAgo_other: '{{count}} hours ago',
   underOneKm: 'Under 1 km',
+  discard: {
+    title: 'Leave without saving?',
+    message: 'What you wrote will be lost.',
+    confirm: 'Leave',
+    keep: 'Keep writing',
+  },
   /** Hindi names the part of the day where English says am or pm. */
   clock: {
     morning: '{{time}} {{half}}',

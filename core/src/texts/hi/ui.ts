@@ -33,6 +33,12 @@ export const ui: Translation<typeof english> = {
   hoursAgo_one: '{{count}} घंटा पहले',
   hoursAgo_other: '{{count}} घंटे पहले',
   underOneKm: '1 किमी से कम',
+  discard: {
+    title: 'बिना सेव किए जाएँ?',
+    message: 'आपका लिखा हुआ मिट जाएगा।',
+    confirm: 'छोड़कर जाएँ',
+    keep: 'लिखते रहें',
+  },
   clock: {
     morning: 'सुबह {{time}}',
     afternoon: 'दोपहर {{time}}',

@@ -16,6 +16,12 @@ import { prepareDatabase } from './prepare-database';
 import { buildServer } from './server';
 import { readSettings } from './settings';
 
+function failToStart({ stack }: Error) {
+  console.error(stack);
+  process.exit(1);
+}
+process.on('uncaughtException', failToStart);
+
 config({ quiet: true });
 const settings = readSettings(process.env);
 const log = withSafeErrors(pino({ level: settings.LOG_LEVEL }));
@@ -56,6 +62,7 @@ const { http } = await buildServer({
       : inAppOnly,
 });
 
+process.off('uncaughtException', failToStart);
 closeWithGrace({ delay: settings.DRAIN_MS + 20_000, logger: log }, async ({ err }) => {
   if (err) log.fatal({ err }, 'Stopping after an uncaught error');
   await http.close();

@@ -33,6 +33,8 @@ const schema = z.object({
   ...paymentSettings,
 });
 
+export const settingNames = Object.keys(schema.shape);
+
 /** The production server's settings, or a list of what is wrong with them. A blank one counts as not set. */
 export function readSettings(environment: NodeJS.ProcessEnv) {
   const result = schema

@@ -110,7 +110,7 @@ export const legal = {
         heading: 'Who else sees it',
         paragraphs: [
           'Our staff can see accounts, jobs, photos, chats, reports and payment details, in order to settle problems and move money. We give information to the authorities when the law requires it.',
-          "Our mail provider gets your email when we send a reset code. If you pay online, Razorpay handles the payment. If push notifications are on, Expo and Google or Apple carry them: they hold a first name, a job's title, an amount or a note from us, and never what you wrote in chat.",
+          "Our mail provider gets your email when we send a reset code or a notice about your account. If you pay online, Razorpay handles the payment. If push notifications are on, Expo and Google or Apple carry them: they hold a first name, a job's title, an amount or a note from us, and never what you wrote in chat.",
         ],
       },
       {
@@ -158,7 +158,7 @@ export const legal = {
       {
         heading: 'What stays',
         paragraphs: [
-          "Reviews, payment records, disputes, reports, and each job's title and rough area stay, under no name.",
+          "Reviews, payment records, reports, and each job's title and rough area stay, under no name.",
           'Money that you are owed is still paid, and your payout details are erased after that. Anything of yours that was reported stays until the report is closed. Copies in our backups go when those backups are replaced.',
         ],
       },

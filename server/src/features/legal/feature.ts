@@ -1,8 +1,28 @@
-import { getOperatorContact } from '@oddjobs/core/api/legal';
+import accepts from '@fastify/accepts';
+import { getOperatorContact, legalPaths } from '@oddjobs/core/api/legal';
+import { languages } from '@oddjobs/core/texts/languages';
+import * as z from 'zod';
 import type { Feature } from '../../context';
+import { legalPages, renderLegalPage } from './page';
+
+const spoken = z.enum(languages).catch('en');
 
 export const legal: Feature = {
-  routes(route, { operatorContact }) {
+  routes(route, { operatorContact }, http) {
     route(getOperatorContact, () => Promise.resolve(operatorContact));
+
+    void http.register(accepts);
+    for (const page of legalPages) {
+      http.get<{ Querystring: { language?: unknown } }>(
+        legalPaths[page],
+        { schema: { hide: true } },
+        (request, reply) => {
+          const language = spoken.parse(request.query.language ?? request.language([...languages]));
+          return reply
+            .type('text/html; charset=utf-8')
+            .send(renderLegalPage({ page, language, operatorContact }));
+        },
+      );
+    }
   },
 };

@@ -13,7 +13,8 @@ export function toRefusal(error: FastifyError | ApiError) {
 export function sendError(error: FastifyError | ApiError, request: FastifyRequest, reply: FastifyReply) {
   const { code, fields } = toRefusal(error);
   const status = errorStatuses[code];
-  if (status >= 500) request.log.error({ err: error.cause ?? error }, code);
+  // The request's own error means that the caller hung up while sending it.
+  if (status >= 500 && error !== request.raw.errored) request.log.error({ err: error.cause ?? error }, code);
 
   const causes = Object.entries(fields ?? {}).map(([field, problem]) => `${field}: ${problems[problem]}`);
   void reply

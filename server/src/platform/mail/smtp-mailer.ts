@@ -10,7 +10,9 @@ const timeouts = {
 };
 
 export function createSmtpMailer({ url, from }: { url: string; from: string }): Mailer {
-  const transport = createTransport({ url, ...timeouts, requireTLS: new URL(url).password !== '' }, { from });
+  const { password, searchParams } = new URL(url);
+  const requireTLS = (searchParams.get('requireTLS') ?? String(password !== '')) === 'true';
+  const transport = createTransport({ url, requireTLS, ...timeouts }, { from });
   return {
     async send({ to, subject, text }) {
       // As a string, `to` would be read as a list of addresses.

@@ -34,6 +34,7 @@ export function createExpoPushSender(
       const posts = Object.values(apps).map((tokens) =>
         post(messages.filter(({ to }) => tokens.includes(to))),
       );
+      // Only if every app's pushes are refused is it Expo that has failed.
       await Promise.any(posts);
       return (await Promise.allSettled(posts)).flatMap((app) =>
         app.status === 'fulfilled' ? app.value : [],
@@ -53,7 +54,7 @@ export function createExpoPushSender(
     async send(pushes) {
       const messages = pushes
         .filter(({ to }) => Expo.isExpoPushToken(to))
-        .map((push): Message => ({ ...push, sound: 'default', priority: 'high' }));
+        .map((push): Message => ({ ...push, channelId: 'default', sound: 'default', priority: 'high' }));
       const chunks = expo.chunkPushNotifications(messages) as Message[][];
       const outcomes = (await Promise.all(chunks.map(postByApp))).flat();
       const tickets = outcomes.flatMap(({ pushToken, result }): Ticket[] =>

@@ -1,0 +1,21 @@
+import { spawnSync } from 'node:child_process';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+
+test('a photo that only partly fits is refused, and leaves nothing behind', async () => {
+  const folder = await mkdtemp(join(tmpdir(), 'oddjobs-media-'));
+  onTestFinished(() => rm(folder, { recursive: true }));
+  const script = `
+    const { createDiskMediaStore } = await import('./disk-media-store.ts');
+    await createDiskMediaStore(${JSON.stringify(folder)}).write('photo.jpg', Buffer.alloc(4_000_000));`;
+
+  // A limit on the size of a file cuts a write short, just as a nearly full disk does.
+  const node = [process.execPath, '--import=tsx', '--input-type=module', '--eval', script];
+  const { stderr } = spawnSync('sh', ['-c', 'ulimit -f 1000 && exec "$@"', 'sh', ...node], {
+    cwd: import.meta.dirname,
+  });
+  expect(String(stderr)).toContain('EFBIG');
+  expect(await readdir(folder)).toEqual([]);
+});

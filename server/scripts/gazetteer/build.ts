@@ -15,7 +15,7 @@ try {
   const pins = placePins(sources);
   const towns = describeTowns(sources, pins);
   const renameDistrict = districtRenamer(towns);
-  const lines = linesOf(entriesOf(towns.map(renameDistrict), pins.map(renameDistrict)));
+  const lines = linesOf(entriesOf(towns.map(renameDistrict), pins.map(renameDistrict), sources.pinPoints));
   const file = brotliCompressSync(`${lines.join('\n')}\n`);
   writeFileSync(new URL('../../data/places.tsv.br', import.meta.url), file);
   console.log(`Wrote ${lines.length} places in ${(file.length / 1e6).toFixed(2)} MB`);

@@ -8,7 +8,9 @@ export function districtRenamer(towns: Town[]) {
   const presentNames = new Map(
     towns
       .toSorted((a, b) => a.population - b.population)
-      .flatMap(({ names, state }) => names.map((name) => [idOf(name, state), names[0]] as const)),
+      .flatMap(({ names, formerName, state }) =>
+        [names[0], formerName].map((name) => [idOf(name, state), names[0]] as const),
+      ),
   );
   return <Place extends Located>(place: Place): Place => {
     const district = place.district.replace(/ ?\(.*/, '');

@@ -1,26 +1,17 @@
-import { groupBy, maxBy } from 'es-toolkit';
+import type { Point } from '@oddjobs/core/geo';
+import { groupBy, maxBy, minBy } from 'es-toolkit';
 import { isQualifier, isRoad, ownWords } from '../../src/features/places/name-forms';
+import { kmBetween } from '../../src/features/places/place';
 import { keyOf, keyOfName, wordsOf } from '../../src/features/places/spelling';
+import type { Entry } from './entry';
+import { reusedPins } from './everyday-names';
 import { isWithin, middleOf } from './geometry';
+import { sameWithinKm, settleNamesakes } from './namesakes';
 import { isInstitution, withoutDivision } from './office-names';
 import type { Pin, PinOffice } from './pins';
-import { citiesAmong, cityAround, isTwinCity, type Located, type Town } from './towns';
-
-/** A row of the `places` table, whose migration explains the columns. */
-export interface Entry extends Located {
-  kind: 'city' | 'district' | 'locality' | 'office' | 'pin';
-  name: string;
-  /** All that it can be found by. */
-  names: string[];
-  city?: Town;
-  prominence: number;
-  reachKm: number;
-}
+import { citiesAmong, cityAround, standsAsCity, type City, type Town } from './towns';
 
 const REACH_KM = { city: 30, district: 10, town: 10, urbanPin: 5, ruralPin: 20 };
-
-/** How near two places of one name must be to be taken for the same. */
-const sameWithinKm = (city?: Town) => (city ? 5 : 15);
 
 /** The same neighbourhood's name is more often meant in a larger city. */
 const shareOf = (city?: Town) => (city ? Math.log10(city.population) - 3 : 0);
@@ -28,14 +19,14 @@ const shareOf = (city?: Town) => (city ? Math.log10(city.population) - 3 : 0);
 const isNamedAs = (name: string, town?: Town) =>
   town?.names.some((other) => keyOfName(other) === keyOfName(name)) ?? false;
 
-function townEntry(town: Town, cities: Town[]): Entry {
+function townEntry(town: Town, cities: City[]): Entry {
   const name = town.names[0];
   const size = Math.log10(Math.max(town.population, 5000));
-  if (cities.includes(town) || isTwinCity(town)) {
+  if (standsAsCity(town, cities)) {
     return { ...town, kind: 'city', name, prominence: Math.max(size, 5), reachKm: REACH_KM.city };
   }
   const city = cityAround(town, cities);
-  const prominence = city ? shareOf(city) + size / 4 : size - 2;
+  const prominence = city ? shareOf(city) + size / 7 : size - 2;
   return { ...town, kind: 'locality', name, city, prominence, reachKm: REACH_KM.town };
 }
 
@@ -46,6 +37,7 @@ function renownOf(office: PinOffice, stems: string[]) {
   const [name] = office.names;
   const stem = stemOf(office);
   const signs = [
+    [office.isBestKnown, 1.2],
     [office.hasEverydayName, 0.8],
     [office.delivers, 0.7],
     [stems.filter((other) => other === stem).length > 1, 0.4],
@@ -56,20 +48,21 @@ function renownOf(office: PinOffice, stems: string[]) {
   return signs.reduce((sum, [holds, weight]) => (holds ? sum + weight : sum), 0);
 }
 
-function pinEntries(pin: Pin, cities: Town[]): Entry[] {
+function pinEntries(pin: Pin, cities: City[]): Entry[] {
   const city = cityAround(pin, cities);
   const stems = pin.offices.map(stemOf);
   const offices = pin.offices
     .filter(({ names }) => !isNamedAs(names[0], city))
     .map((office): Entry => {
       const { names, namesake } = office;
+      const name = withoutCity(names[0], city);
       const hasOwnPoint = namesake && isWithin(sameWithinKm(city), namesake, pin.point);
       return {
         ...pin,
         kind: hasOwnPoint ? 'locality' : 'office',
         point: hasOwnPoint ? namesake : pin.point,
-        name: withoutCity(names[0], city),
-        names,
+        name,
+        names: [name, ...names],
         city,
         prominence: shareOf(city) + renownOf(office, stems),
         reachKm: 0,
@@ -106,33 +99,27 @@ function districtEntries(pins: Pin[]) {
   );
 }
 
-/** A town and its post office are one place. The earlier entry keeps its point. */
-function mergeNamesakes(entries: Entry[]) {
-  const kept: Entry[] = [];
-  for (const entry of entries) {
-    const same = kept.find(({ point, city }) => isWithin(sameWithinKm(city), point, entry.point));
-    if (!same) kept.push({ ...entry });
-    else {
-      if (entry.names.length > 1 && entry.reachKm === 0) same.name = entry.name;
-      same.names = [...same.names, ...entry.names];
-      same.prominence = Math.max(same.prominence, entry.prominence);
-    }
-  }
-  return kept;
+/** People go on giving a PIN code long after its office has closed. It takes the name of the one next door. */
+function retiredPinEntries(pinPoints: Map<string, Point>, current: Entry[]) {
+  const inUse = new Set([...current.map(({ code }) => code), ...reusedPins]);
+  return [...pinPoints]
+    .filter(([code]) => !inUse.has(code))
+    .flatMap(([code, point]) => {
+      const neighbours = current.filter(
+        (pin) => isWithin(REACH_KM.urbanPin, pin.point, point) && pin.code?.startsWith(code.slice(0, 3)),
+      );
+      const nearest = minBy(neighbours, (pin) => kmBetween(pin.point, point));
+      return nearest ? { ...nearest, names: [code], point } : [];
+    });
 }
 
-export function entriesOf(towns: Town[], pins: Pin[]) {
+export function entriesOf(towns: Town[], pins: Pin[], pinPoints: Map<string, Point>) {
   const cities = citiesAmong(towns);
-  const {
-    pin = [],
-    locality = [],
-    office = [],
-  }: Partial<Record<Entry['kind'], Entry[]>> = groupBy(
+  const { pin, locality, office } = groupBy(
     pins.flatMap((each) => pinEntries(each, cities)),
     ({ kind }) => kind,
   );
   const byProminence = (entries: Entry[]) => entries.toSorted((a, b) => b.prominence - a.prominence);
   const named = [towns.map((town) => townEntry(town, cities)), locality, office].flatMap(byProminence);
-  const places = Object.values(groupBy(named, ({ name, state }) => `${keyOfName(name)}, ${state}`));
-  return [...places.flatMap(mergeNamesakes), ...pin, ...districtEntries(pins)];
+  return [...settleNamesakes(named), ...pin, ...retiredPinEntries(pinPoints, pin), ...districtEntries(pins)];
 }

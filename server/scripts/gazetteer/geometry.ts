@@ -1,7 +1,6 @@
-import { metresBetween, type Point } from '@oddjobs/core/geo';
+import type { Point } from '@oddjobs/core/geo';
 import { median } from 'es-toolkit';
-
-export const kmBetween = (from: Point, to: Point) => metresBetween(from, to) / 1000;
+import { kmBetween } from '../../src/features/places/place';
 
 /** A centre that a few stray points cannot drag away. */
 export const middleOf = (points: Point[]): Point => ({

@@ -7,7 +7,7 @@ import {
   type NameForm,
 } from '../../src/features/places/name-forms';
 import { keyOf, keyOfName, wordsOf } from '../../src/features/places/spelling';
-import type { Entry } from './entries';
+import type { Entry } from './entry';
 
 const isUrban = ({ kind, city, reachKm }: Entry) => kind !== 'pin' && (city !== undefined || reachKm > 0);
 
@@ -19,8 +19,8 @@ function byInitials(words: string[]): NameForm[] {
   return [{ key: keyOf([...initials, ...words.slice(-1)]), looseness: LOOSENESS.commonWord }];
 }
 
-function formsOfEntry({ kind, name, names, city }: Entry) {
-  const whole = [...(kind === 'pin' ? [] : [name]), ...names].map(wordsOf);
+function formsOfEntry({ kind, names, city }: Entry) {
+  const whole = [...new Set(names)].map(wordsOf);
   const exact = whole.map((words) => ({ key: keyOf(words), looseness: 0 }));
   if (kind !== 'locality' && kind !== 'office') return exact;
 
@@ -28,7 +28,7 @@ function formsOfEntry({ kind, name, names, city }: Entry) {
   if (!city) return [...exact, ...loose.filter(({ looseness }) => looseness <= LOOSENESS.qualifier)];
 
   // Neighbouring cities each have a Sector 15, so a sector is searched for under its city's name.
-  const words = wordsOf(name);
+  const [words = []] = whole;
   const inCity = words.every(isQualifier) ? formsOf([...wordsOf(city.names[0]), ...words]) : [];
   const cityKeys = city.names.map(keyOfName);
   return [...exact, ...loose, ...inCity.filter(({ key }) => /\d/.test(key)), ...byInitials(words)].filter(

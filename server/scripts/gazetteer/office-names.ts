@@ -1,3 +1,5 @@
+import { capitalize, upperFirst } from 'es-toolkit';
+
 const OFFICE_RANK = /[\s.]+(?:[HSB]\.? ?O|P\.? ?O|NDS\.O|ND|ED|Post Office|Delivery|Dely)\.?$/i;
 
 const WRITTEN_OUT: [RegExp, string][] = [
@@ -22,7 +24,7 @@ export function tidyName(written: string) {
     .replace(OFFICE_RANK, '')
     .replace(/(?<=[a-z]{3})\.$/, '');
   const name = WRITTEN_OUT.reduce((text, [short, full]) => text.replace(short, full), bare).trim();
-  return name.charAt(0).toUpperCase() + name.slice(1);
+  return upperFirst(name.replace(/[A-Z]{6,}/g, capitalize));
 }
 
 const INSTITUTIONS = `bha[vw]an building bldg house office offices courts? secretariate? collectorate
@@ -33,11 +35,11 @@ const INSTITUTION = new RegExp(String.raw`\b(?:${INSTITUTIONS.split(/\s+/).join(
 
 /** Nobody says that they live in "High Court" or "A.G.C.R.". */
 export const isInstitution = (name: string) =>
-  INSTITUTION.test(name.replaceAll('.', '')) || !/[a-z]{2}|[A-Z]{6}/.test(name);
+  INSTITUTION.test(name.replaceAll('.', '')) || !/[a-z]{2}/.test(name);
 
 /** "Koramangala" of "Koramangala VI Block". */
 export const withoutDivision = (name: string) =>
   name.replace(
-    /[- ]+(?:\w{1,4} (?:block|stage|phase)|(?:sector|phase|node|pkt)[- ]+\w+|[IV]+|[A-Z]?-\d)$/i,
+    /[- ]+(?:\w{1,4} (?:block|stage|phase)|(?:sector|phase|node|pkt)[- ]+\w+|[IV]+|[A-Z]-\d)$|-\d$/i,
     '',
   );

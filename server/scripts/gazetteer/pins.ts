@@ -1,8 +1,9 @@
 import type { Point } from '@oddjobs/core/geo';
 import { countBy, groupBy, median, uniqBy } from 'es-toolkit';
+import { kmBetween } from '../../src/features/places/place';
 import { keyOfName } from '../../src/features/places/spelling';
-import { neighbourhoodNames } from './everyday-names';
-import { kmBetween, middleOf } from './geometry';
+import { bestKnownNames, neighbourhoodNames, reusedPins } from './everyday-names';
+import { middleOf } from './geometry';
 import { tidyName } from './office-names';
 import type { Office, Sources } from './sources';
 
@@ -14,6 +15,7 @@ export interface PinOffice {
   /** It delivers the PIN code's mail, so the code is known by its name. */
   delivers: boolean;
   hasEverydayName: boolean;
+  isBestKnown: boolean;
 }
 
 export interface Pin {
@@ -29,6 +31,7 @@ const STRAY_SPREADS = 5;
 const WIDEST_URBAN_SPREAD_KM = 15;
 const FEWEST_WITNESSES = 3;
 const AGREEING_KM = 10;
+const DISAGREEING_KM = 25;
 
 const isInIndia = ({ lat, lng }: Point) => lat > 6 && lat < 37.5 && lng > 68 && lng < 97.5;
 
@@ -47,7 +50,7 @@ function choosePoint(listed: Point | undefined, region: Cluster, namesakes: Poin
     kmBetween(point, region.middle) <= Math.max(STRAY_KM, STRAY_SPREADS * region.spreadKm);
   if (namesakes.length >= FEWEST_WITNESSES) {
     const { middle, spreadKm } = clusterOf(namesakes);
-    const overrules = !listed || kmBetween(listed, middle) > 2.5 * AGREEING_KM;
+    const overrules = !listed || kmBetween(listed, middle) > DISAGREEING_KM;
     if (spreadKm < AGREEING_KM && overrules && region.spreadKm > WIDEST_URBAN_SPREAD_KM) return middle;
   }
   if (listed && fits(listed)) return listed;
@@ -73,6 +76,7 @@ export function placePins({ offices, olderOffices, deliveryOffices, pinPoints }:
       namesake,
       delivers: delivering.has(pin + keyOfName(name)),
       hasEverydayName: shown !== undefined,
+      isBestKnown: bestKnownNames[pin] === name,
     };
   }
 
@@ -84,7 +88,7 @@ export function placePins({ offices, olderOffices, deliveryOffices, pinPoints }:
       const namesakes = own.flatMap((office) => namesakeOf(office) ?? []);
       const point = choosePoint(pinPoints.get(code), region, namesakes, own);
       const typical = own.toSorted((a, b) => a.district.localeCompare(b.district, 'en'))[own.length >> 1];
-      if (!point || !typical) return [];
+      if (!point || !typical || reusedPins.has(code)) return [];
       const all = [
         ...own.map((office) => describe(office, namesakeOf(office))),
         ...(older[code] ?? []).map((office) => describe(office)),

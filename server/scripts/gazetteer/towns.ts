@@ -1,7 +1,8 @@
 import type { Point } from '@oddjobs/core/geo';
 import { minBy, upperFirst } from 'es-toolkit';
+import { kmBetween } from '../../src/features/places/place';
 import { cityFacts, twinCities } from './everyday-names';
-import { isWithin, kmBetween } from './geometry';
+import { isWithin } from './geometry';
 import type { Pin } from './pins';
 import type { Sources } from './sources';
 
@@ -14,6 +15,7 @@ export interface Located {
 export interface Town extends Located {
   /** The first is shown. */
   names: [string, ...string[]];
+  formerName: string;
   population: number;
 }
 
@@ -21,10 +23,10 @@ const CITY_POPULATION = 100_000;
 
 /** GeoNames also lists airport codes, and machine romanisations in small letters. */
 const LATIN_OR_DEVANAGARI = /^(?:[A-Z][a-z][A-Za-z .-]{2,}|[\p{Script=Devanagari} ]+)$/u;
-const CODE_OR_INDIAN_SCRIPT = /^(?:[A-Z]{3}|[\u0980-\u0d7f ]+)$/;
+const OTHER_INDIAN_SCRIPT = /^[\u0980-\u0d7f ]+$/;
 
 const isInUse = (name: string, population: number) =>
-  LATIN_OR_DEVANAGARI.test(name) || (population > 3_000_000 && CODE_OR_INDIAN_SCRIPT.test(name));
+  LATIN_OR_DEVANAGARI.test(name) || (population > 3_000_000 && OTHER_INDIAN_SCRIPT.test(name));
 
 /** Today's towns, with the populations and other names of an older list. */
 export function describeTowns({ towns, olderTowns }: Sources, pins: Pin[]): Town[] {
@@ -40,34 +42,57 @@ export function describeTowns({ towns, olderTowns }: Sources, pins: Pin[]): Town
     const facts = cityFacts[`${name}, ${state}`];
     const population = facts?.population ?? older?.population ?? 0;
     const [shown = upperFirst(name), ...everyday] = facts?.names ?? [];
-    const past = older ? [older.name, ...older.otherNames.filter((other) => isInUse(other, population))] : [];
+    const past = older
+      ? [
+          older.name,
+          ...older.otherNames.filter((other) => isInUse(other, population) && !twinCities.has(other)),
+        ]
+      : [];
     const district = nearestPin?.district ?? '';
-    return { names: [shown, ...everyday, name, ...past], state, district, point, population };
+    return {
+      names: [shown, ...everyday, name, ...past],
+      formerName: older?.name ?? name,
+      state,
+      district,
+      point,
+      population,
+    };
   });
 }
 
-/** How far a city's streets go: 6 km for a lakh of people, 11 km for ten lakh and 26 km for a crore. */
-const radiusKm = ({ population }: Town) => 4 + 0.007 * Math.sqrt(population);
+/** How far a city's streets go: 7 km for a lakh of people, and 12 km for ten lakh. */
+const radiusKm = ({ population }: Town) => Math.min(4 + 0.008 * Math.sqrt(population), 25);
 
-const covers = (city: Town, place: Located) =>
-  isWithin(radiusKm(city), city.point, place.point) && city.state === place.state;
+const covers = (town: Town, place: Located) =>
+  town.state === place.state && isWithin(radiusKm(town), town.point, place.point);
 
-/** The large towns that are not boroughs of a larger one, as Rohini is of Delhi. */
-export function citiesAmong(towns: Town[]) {
-  const large = towns.filter(({ population }) => population >= CITY_POPULATION);
-  const isBoroughOf = (city: Town, town: Town) =>
-    city.population > 2 * town.population &&
-    covers(city, town) &&
-    (town.population < 1_000_000 || town.district === city.district);
-  return large.filter((town) => !large.some((city) => isBoroughOf(city, town)));
+const isBoroughOf = (city: Town, town: Town) =>
+  city.population > 2 * town.population &&
+  covers(city, town) &&
+  (town.district === city.district || (town.population < 1_000_000 && isWithin(20, city.point, town.point)));
+
+export interface City extends Town {
+  boroughs: Town[];
 }
 
-export const isTwinCity = ({ names }: Town) => twinCities.has(names[0]);
+/** The large towns that are not boroughs of a larger one, as Rohini is of Delhi. */
+export function citiesAmong(towns: Town[]): City[] {
+  const large = towns.filter(({ population }) => population >= CITY_POPULATION);
+  return large
+    .filter((town) => !large.some((city) => isBoroughOf(city, town)))
+    .map((city) => ({ ...city, boroughs: large.filter((town) => isBoroughOf(city, town)) }));
+}
 
-/** Where two cities meet, the postal district decides before the distance. */
-export const cityAround = (place: Located, cities: Town[]) =>
-  minBy(
-    cities.filter((city) => covers(city, place)),
-    (city) =>
-      kmBetween(city.point, place.point) / radiusKm(city) + (city.district === place.district ? 0 : 1),
+export const standsAsCity = (town: Town, cities: City[]) =>
+  twinCities.has(town.names[0]) || cities.some(({ point }) => point === town.point);
+
+/** Where two cities meet, the postal district counts for more than a few kilometres. */
+export function cityAround(place: Located, cities: City[]) {
+  const remoteness = (city: City) =>
+    kmBetween(city.point, place.point) / Math.sqrt(radiusKm(city)) +
+    (city.district === place.district ? 0 : 3);
+  return minBy(
+    cities.filter((city) => covers(city, place) || city.boroughs.some((borough) => covers(borough, place))),
+    remoteness,
   );
+}

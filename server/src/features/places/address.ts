@@ -5,14 +5,16 @@ import { statesByKey } from './states';
 /** What stands between two commas. */
 export interface Part {
   words: string[];
-  /** It follows "near" or "opposite". */
-  isLandmark: boolean;
+  /** A landmark, or what trails after the city. */
+  isAside: boolean;
 }
 
 export interface Address {
   parts: Part[];
   pin?: string;
   state?: string;
+  /** It says "Pune district", which is more than the city. */
+  saysDistrict: boolean;
 }
 
 const PIN = /(?:\bpin ?(?:code)?\W*)?(?<!\d)([1-8]\d\d) ?(\d{3})(?!\d)/gi;
@@ -21,13 +23,17 @@ const SEPARATOR = /[,;|\n।]|\s[-–—]\s|\b(?=(?:near|nr|opp|opposite|behind|
 const LANDMARK_WORDS = new Set(['near', 'opposite', 'behind', 'beside', 'next']);
 const FILLERS = new Set([...LANDMARK_WORDS, 'to', 'dist', 'distt', 'district', 'taluk', 'taluka', 'tehsil']);
 const COUNTRY_KEYS = new Set(['India', 'भारत'].map(keyOfName));
-const LONGEST_STATE_WORDS = 4;
+const LONGEST_STATE_WORDS = 8;
+
+// An address ends in its place, so these bound the work without losing it.
+const MOST_PARTS = 10;
+const MOST_WORDS_IN_PART = 20;
 
 function readPart(text: string): Part {
-  const words = wordsOf(text);
+  const words = wordsOf(text).slice(-MOST_WORDS_IN_PART);
   const telling = words.filter((word) => !FILLERS.has(word));
   // Alone, "to" is the first letters of a name.
-  return { words: words.length > 1 ? telling : words, isLandmark: LANDMARK_WORDS.has(words[0] ?? '') };
+  return { words: words.length > 1 ? telling : words, isAside: LANDMARK_WORDS.has(words[0] ?? '') };
 }
 
 export const hasWords = ({ words }: Part) => words.length > 0;
@@ -46,7 +52,7 @@ function takeEnding(parts: Part[], keys: { has: (key: string) => boolean }) {
 export function readAddress(typed: string): Address {
   const text = plain(typed).replace(PHONE, ',');
   const pin = [...text.matchAll(PIN)].at(-1)?.slice(1).join('');
-  const parts = text.replace(PIN, ',').split(SEPARATOR).map(readPart).filter(hasWords);
+  const parts = text.replace(PIN, ',').split(SEPARATOR).map(readPart).filter(hasWords).slice(-MOST_PARTS);
   const { key, rest } = takeEnding(takeEnding(parts, COUNTRY_KEYS).rest, statesByKey);
-  return { parts: rest, pin, state: statesByKey.get(key) };
+  return { parts: rest, pin, state: statesByKey.get(key), saysDistrict: /\bdist(?:t|rict)?\b/i.test(text) };
 }

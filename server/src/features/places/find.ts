@@ -2,10 +2,10 @@ import type { Point } from '@oddjobs/core/geo';
 import type { Database } from '../../platform/database/database';
 import type { Mention } from './mentions';
 import { LOOSENESS } from './name-forms';
-import { phrasesInCity, type Phrase } from './phrases';
-import type { PlaceRow } from './place';
+import { phrasesWithin, type Phrase } from './phrases';
+import { isCity, isHamlet, isMetro, type PlaceRow } from './place';
 import { placesByKey, placesByPrefix, placesSpeltLike, urbanPlacesByPrefix, type Bounds } from './queries';
-import { costOfDistance, kmBetween, matchesAmong, ranked, type Match } from './rank';
+import { bestFirst, costOfDistance, matchesAmong, type Match } from './rank';
 
 /** Fewer letters begin thousands of villages. */
 const SHORTEST_VILLAGE_PREFIX = 4;
@@ -23,7 +23,7 @@ async function findMatches(db: Database, phrases: Phrase[], bounds: Bounds) {
   }
   const matches = matchesAmong(candidates, phrases);
   // Most misspellings of a city or its neighbourhood are the right spelling of some village.
-  if (matches.some(({ place }) => place.city ?? place.kind === 'city')) return matches;
+  if (matches.some(({ place }) => place.city ?? isCity(place))) return matches;
 
   const suspects = phrases
     .filter(({ key, looseness }) => key.length >= SHORTEST_MISSPELLING && looseness <= LOOSENESS.qualifier)
@@ -34,31 +34,33 @@ async function findMatches(db: Database, phrases: Phrase[], bounds: Bounds) {
 }
 
 export const findAnywhere = async (db: Database, phrases: Phrase[], state?: string, position?: Point) =>
-  ranked(await findMatches(db, phrases, { ...position, state }), position);
+  bestFirst(await findMatches(db, phrases, { ...position, state }), position);
 
-const boundsOf = ({ kind, lat, lng, reachKm, district, state }: PlaceRow): Bounds =>
-  kind === 'district' ? { lat, lng, km: reachKm, district, state } : { lat, lng, km: reachKm };
+/** A district is wide and full of like names, so only an exact one will do. */
+async function matchesInDistrict(
+  db: Database,
+  phrases: Phrase[],
+  { lat, lng, reachKm, district, state }: PlaceRow,
+) {
+  const keys = phrases.filter(({ looseness }) => looseness <= LOOSENESS.qualifier).map(({ key }) => key);
+  return matchesAmong(await placesByKey(db, { lat, lng, km: reachKm, district, state, keys }), phrases);
+}
 
 /** The places that the rest of an address names, within the area that it mentions. */
 export async function findWithin(db: Database, { areas, rest }: Mention, position?: Point) {
   const matches: Match[] = [];
   for (const area of areas.slice(0, MOST_AREAS)) {
-    // A district is wide and full of like names, so it takes only an exact one that its city lacks.
-    const isDistrict = area.kind === 'district';
-    if (isDistrict && matches.length > 0) continue;
-    const phrases = phrasesInCity(rest, area.city ?? area.name);
-    const found = isDistrict
-      ? matchesAmong(
-          await placesByKey(db, {
-            ...boundsOf(area),
-            keys: phrases.filter((p) => p.looseness === 0).map(({ key }) => key),
-          }),
-          phrases,
-        )
-      : await findMatches(db, phrases, boundsOf(area));
+    const { kind, name, city, lat, lng, reachKm } = area;
+    if (kind === 'district' && matches.length > 0) continue;
+    const phrases = phrasesWithin(rest, [name, city ?? name]);
+    const found = await (kind === 'district'
+      ? matchesInDistrict(db, phrases, area)
+      : findMatches(db, phrases, { lat, lng, km: reachKm }));
     for (const { place, cost } of found) {
-      if (place.kind !== 'city') matches.push({ place, cost: cost + costOfDistance(place, area) / 2 });
+      // Whoever writes a metro's name means a neighbourhood that we lack, not its namesake in the fields.
+      if (isCity(place) || (isHamlet(place) && areas.some(isMetro))) continue;
+      matches.push({ place, cost: cost + costOfDistance(place, area) / 2 });
     }
   }
-  return ranked(matches, position);
+  return bestFirst(matches, position);
 }

@@ -1,9 +1,8 @@
 import type { Database } from '../../platform/database/database';
 import { hasWords, type Address, type Part } from './address';
-import { isCommon, isNumber } from './name-forms';
-import type { PlaceRow } from './place';
+import { isCommon, isNumber, ownWords } from './name-forms';
+import { isCity, isMetro, kmBetween, type PlaceRow } from './place';
 import { areasByKey } from './queries';
-import { kmBetween } from './rank';
 import { keyOf } from './spelling';
 
 /** Words of an address that name a city, town or district. */
@@ -24,8 +23,6 @@ interface Run {
 const LONGEST_AREA_WORDS = 3;
 const SAME_REGION_KM = 60;
 
-export const isCity = ({ kind }: PlaceRow) => kind === 'city';
-
 export const isNearAny = (place: PlaceRow, areas: PlaceRow[]) =>
   areas.some((area) => kmBetween(area, place) <= SAME_REGION_KM);
 
@@ -35,7 +32,9 @@ function runsOf(parts: Part[]) {
   for (const [part, { words }] of parts.entries()) {
     for (let end = 1; end <= words.length; end++) {
       for (let start = end - 1; start >= Math.max(0, end - LONGEST_AREA_WORDS); start--) {
-        runs.unshift({ part, start, end, key: keyOf(words.slice(start, end)) });
+        const run = words.slice(start, end);
+        if (run.length === words.length || ownWords(run).length > 0)
+          runs.unshift({ part, start, end, key: keyOf(run) });
       }
     }
   }
@@ -51,13 +50,19 @@ const endsAddress = (run: Run, parts: Part[]) =>
   run.part === parts.length - 1 && wordsAfter(run, parts).length === 0;
 
 function without(run: Run, parts: Part[]) {
-  const after = wordsAfter(run, parts);
-  const pieces = (words: string[]) => [words.slice(0, run.start), after.every(belongsToCity) ? [] : after];
-  return parts
-    .flatMap((part, index) =>
-      index === run.part ? pieces(part.words).map((words) => ({ ...part, words })) : part,
-    )
-    .filter(hasWords);
+  const { words = [], isAside = false } = parts[run.part] ?? {};
+  const trailing = words.slice(run.end);
+  const before = [...parts.slice(0, run.part), { words: words.slice(0, run.start), isAside }].filter(
+    hasWords,
+  );
+  const after = [
+    { words: trailing.every(belongsToCity) ? [] : trailing, isAside },
+    ...parts.slice(run.part + 1),
+  ];
+  return [
+    ...before,
+    ...after.filter(hasWords).map((part) => (before.length > 0 ? { ...part, isAside: true } : part)),
+  ];
 }
 
 /** The last one, two or three words, each with what comes before it. */
@@ -67,11 +72,17 @@ export const endingsOf = (parts: Part[]) =>
     .map((run) => ({ key: run.key, rest: without(run, parts) }));
 
 /** Cities can stand anywhere in an address. Towns and districts share names with neighbourhoods, so only at its end. */
-export async function findMentions(db: Database, { parts, pin, state }: Address) {
+export async function findMentions(db: Database, { parts, pin, state, saysDistrict }: Address) {
   const runs = runsOf(parts);
   const known = await areasByKey(db, { keys: [...runs.map(({ key }) => key), pin ?? ''] });
-  const areasNamed = (key: string) =>
-    known.filter((area) => area.key === key && area.kind !== 'pin' && (!state || area.state === state));
+
+  function areasNamed(key: string) {
+    const areas = known.filter(
+      (area) => area.key === key && area.kind !== 'pin' && (!state || area.state === state),
+    );
+    const districts = areas.filter(({ kind }) => kind === 'district');
+    return saysDistrict && districts.length > 0 ? districts : areas;
+  }
 
   /** Of "Vashi, Navi Mumbai, Thane", the city that matters is Navi Mumbai. */
   function narrowed(mention: Mention): Mention {
@@ -90,11 +101,16 @@ export async function findMentions(db: Database, { parts, pin, state }: Address)
     return areas.some(isCity) && !startsOtherName ? { run, areas } : [];
   });
   const towns = endingsOf(parts).map(({ key, rest }) => ({ areas: areasNamed(key), rest }));
-  const [city] = cities.slice(0, 1).map(({ run, areas }) => narrowed({ areas, rest: without(run, parts) }));
-  const town = towns.find(({ areas }) => areas.length > 0);
+
+  const ending = towns.find(({ areas }) => areas.length > 0);
+  const town = ending?.areas.some(isCity) ? undefined : ending;
+  // A town's name can end in a city's.
+  const last = cities.find(({ run }) => !town || !endsAddress(run, parts));
   return {
-    city,
-    town: town?.areas.some(isCity) ? undefined : town,
+    city: last && narrowed({ areas: last.areas, rest: without(last.run, parts) }),
+    /** Not so in "Gandhi Nagar, Hosur", which only begins with a small city's name. */
+    isCityCertain: last !== undefined && (last.areas.some(isMetro) || last.run.part + last.run.start > 0),
+    town,
     pin: known.find(({ key }) => key === pin),
   };
 }

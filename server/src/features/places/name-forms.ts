@@ -1,3 +1,4 @@
+import { sortBy, uniqBy } from 'es-toolkit';
 import { DIVISIONS, keyOf } from './spelling';
 
 /** A key that a name may go by, and how much of the name it leaves out. */
@@ -79,16 +80,13 @@ function loosenessOfRun(start: number, end: number, words: string[]) {
   const costs = [costOfStartingAt(start, words), costOfEndingAt(end, words)] as const;
   const looseness = Math.max(...costs);
   // "Rajiv Gandhi Nagar" is not a part of "Gandhi Nagar", and short words are in too many names.
-  const isOtherName = costs[0] === LOOSENESS.otherWord && run.some(isCommon);
+  const isOtherName = costs[0] === LOOSENESS.otherWord && (start === 1 || run.some(isCommon));
   const isTooShort = looseness === LOOSENESS.otherWord && run.join('').length < 5;
   return isOtherName || isTooShort ? Infinity : looseness;
 }
 
 /** Each key once, at its closest, closest first. */
-export const closestForms = <Form extends NameForm>(forms: Form[]) =>
-  forms
-    .toSorted((a, b) => a.looseness - b.looseness)
-    .filter(({ key }, index, sorted) => sorted.findIndex((form) => form.key === key) === index);
+export const closestForms = (forms: NameForm[]) => uniqBy(sortBy(forms, ['looseness']), ({ key }) => key);
 
 /** Every run of words that could stand for the whole. Stored names and typed ones both go through this. */
 export function formsOf(words: string[]) {

@@ -1,5 +1,5 @@
 import type { Part } from './address';
-import { closestForms, formsOf, isQualifier, isRoad, LOOSENESS, ownWords, type NameForm } from './name-forms';
+import { formsOf, isQualifier, isRoad, LOOSENESS, ownWords, type NameForm } from './name-forms';
 import { keyOf, wordsOf } from './spelling';
 
 /** Words of an address that may be the name of its neighbourhood. */
@@ -11,7 +11,7 @@ export interface Phrase extends NameForm {
 }
 
 /** Buildings and lanes come first and borrow famous names, and a road can run for 20 km. */
-const DOUBT = { perLaterPart: 2, road: 4, landmark: 8 };
+const DOUBT = { perLaterPart: 2, road: 4, aside: 8 };
 
 const isWhole = ({ looseness }: NameForm) => looseness === 0;
 
@@ -22,41 +22,44 @@ function withNeighbours({ words }: Part, neighbours: (Part | undefined)[]) {
   );
 }
 
-/** Sectors are stored under their city's name, since neighbouring cities use the same numbers. */
-function sectorsOf(city: string, { words }: Part) {
+/** Neighbouring cities use the same numbers, so a sector is looked for only under a name. */
+function sectorsOf(areaNames: string[], { words }: Part) {
   const number = words.find((_, position) => words[position - 1] === 'sector');
-  return number ? [{ key: keyOf([...wordsOf(city), number]), looseness: 0 }] : [];
+  return number ? areaNames.map((name) => ({ key: keyOf([...wordsOf(name), number]), looseness: 0 })) : [];
 }
 
-/** With the city known, any part of the address may name the place. */
-export function phrasesInCity(parts: Part[], city: string): Phrase[] {
+function doubtOf({ words, isAside }: Part, laterParts: Part[]) {
+  const later = laterParts.filter((part) => !part.isAside).length;
+  return later * DOUBT.perLaterPart + (isRoad(words) ? DOUBT.road : 0) + (isAside ? DOUBT.aside : 0);
+}
+
+/** With the area known, any part of the address may name the place. */
+export function phrasesWithin(parts: Part[], areaNames: string[]): Phrase[] {
+  const lastNamed = parts.findLastIndex(({ isAside }) => !isAside);
   return parts.flatMap((part, position) => {
-    const laterParts = parts.slice(position + 1).filter(({ isLandmark }) => !isLandmark).length;
-    const doubt =
-      laterParts * DOUBT.perLaterPart +
-      (isRoad(part.words) ? DOUBT.road : 0) +
-      (part.isLandmark ? DOUBT.landmark : 0);
-    const fuller = [
-      ...withNeighbours(part, [parts[position - 1], parts[position + 1]]),
-      ...sectorsOf(city, part),
-    ];
-    const isLast = position === parts.length - 1 && ownWords(part.words).length > 0;
+    const { words } = part;
+    const doubt = doubtOf(part, parts.slice(position + 1));
+    const isName = !words.every(isQualifier);
+    const joined = isName ? withNeighbours(part, [parts[position - 1], parts[position + 1]]) : [];
+    const openKey = position === lastNamed && ownWords(words).length > 0 && keyOf(words);
     return [
-      ...fuller.map((form) => ({ ...form, doubt: doubt - DOUBT.perLaterPart })),
-      ...formsOf(part.words).map((form) => ({
+      ...[...joined, ...sectorsOf(areaNames, part)].map((form) => ({
         ...form,
-        doubt,
-        isOpen: isLast && form.key === keyOf(part.words),
+        doubt: doubt - DOUBT.perLaterPart,
       })),
+      ...(isName ? formsOf(words) : []).map((form) => ({ ...form, doubt, isOpen: form.key === openKey })),
     ];
   });
 }
 
 /** With no city to check it against, only a name that accounts for the address's last words will do. */
 export function phrasesAnywhere({ words }: Part): Phrase[] {
-  const forms = formsOf(words);
-  const bare = keyOf(ownWords(words));
-  return closestForms(
-    forms.filter(({ key, looseness }) => looseness <= LOOSENESS.qualifier || key === bare),
-  ).map((form) => ({ ...form, doubt: 0, isOpen: form.key === keyOf(words) }));
+  const own = ownWords(words);
+  const [bare, lastWord] = [keyOf(own), keyOf(own.slice(-1))];
+  return formsOf(words)
+    .filter(
+      ({ key, looseness }) =>
+        looseness === 0 || key === bare || (looseness === LOOSENESS.qualifier && key.includes(lastWord)),
+    )
+    .map((form) => ({ ...form, doubt: 0, isOpen: form.key === keyOf(words) }));
 }

@@ -27,7 +27,7 @@ const placesWith = (db: Database, keys: Keys) =>
 
 /** A rough cut, which rank.ts then puts in order. */
 function likeliest(db: Database, keys: Keys, { lat, lng, km, district, state }: Slots<Bounds>) {
-  const away = sql`111 * sqrt((lat - ${lat}) ^ 2 + ((lng - ${lng}) * cosd(lat)) ^ 2)`;
+  const away = sql`111 * sqrt((lat - ${lat}::float8) ^ 2 + ((lng - ${lng}::float8) * cosd(lat)) ^ 2)`;
   return placesWith(db, keys)
     .where(sql<boolean>`kind <> 'district' and coalesce(state = ${state}, true)`)
     .where(sql<boolean>`(coalesce(${away} <= ${km}, true) or district = ${district})`)
@@ -60,7 +60,7 @@ export const placesSpeltLike = prepared((db, slots: Slots<Bounds & { key: string
   likeliest(
     db,
     sql`(
-      select * from place_keys where urban and translate(key, 'aeiou', '') = translate(${slots.key}, 'aeiou', '')
+      select * from place_keys where urban and translate(key, 'aeiouh', '') = translate(${slots.key}, 'aeiouh', '')
       union select * from keys_similar_to(${slots.key})
     )`,
     slots,

@@ -1,11 +1,14 @@
-import { metresBetween, type Point } from '@oddjobs/core/geo';
+import type { Point } from '@oddjobs/core/geo';
+import { sortBy, uniqBy } from 'es-toolkit';
 import { distance } from 'fastest-levenshtein';
+import { LOOSENESS } from './name-forms';
 import type { Phrase } from './phrases';
-import type { PlaceRow } from './place';
+import { isCentre, isCity, kmBetween, type PlaceRow } from './place';
 import type { Candidate } from './queries';
+import { keyOfName } from './spelling';
 
 /** On the scale of a name's looseness. */
-const MISFIT = { unfinished: 3, misspelt: 3, worstAccepted: 4 };
+const MISFIT = { unfinished: 2.5, unfinishedOtherName: 4, misspelt: 3, worstAccepted: 4 };
 
 /** A city that is named in full comes before the "Mysore Road" round the corner. */
 const NAMED_CITY_BONUS = 3;
@@ -16,28 +19,37 @@ export interface Match {
   cost: number;
 }
 
-const consonantsOf = (key: string) => key.replace(/[aeiou]/g, '');
+const consonantsOf = (key: string) => key.replace(/[aeiouh]/g, '');
+const firstSoundOf = (key: string) => consonantsOf(key.charAt(0));
 const digitsOf = (key: string) => key.replace(/\D/g, '');
 
 /** Thousands of names share these, so they say nothing for a likeness. */
-const COMMON_ENDING = /(?:nagar|coloni|laiaut|road|vihar|[hp]ali|pur|abad)+$/;
+const COMMON_ENDING = /(?:nagar|coloni|laiaut|road|vihar|[hp]ali|pur|abad|agrahara)+$/;
 
 /** Vowels are spelt freely. A wrong consonant makes another name, unless the name is long. */
 function isMisspelling(typed: string, key: string) {
-  if (digitsOf(typed) !== digitsOf(key)) return false;
+  if (digitsOf(typed) !== digitsOf(key) || firstSoundOf(typed) !== firstSoundOf(key)) return false;
   const length = key.replace(COMMON_ENDING, '').length;
   const edits = distance(typed, key);
   const consonantEdits = distance(consonantsOf(typed), consonantsOf(key));
-  if (consonantEdits > 0) return typed[0] === key[0] && edits <= (length >= 10 ? 2 : length >= 7 ? 1 : 0);
-  // Indian scripts leave the short a unwritten.
-  const lacksOnlyAs = typed.replaceAll('a', '') === key.replaceAll('a', '');
+  if (consonantEdits > 0) return edits <= (length >= 10 ? 2 : length >= 7 ? 1 : 0);
+  // Indian scripts leave the short a unwritten, and speech turns Marathahalli into Marathalli.
+  const lacksOnlyAs = typed.replace(/ah?/g, '') === key.replace(/ah?/g, '');
   return (lacksOnlyAs && key.length >= 6) || edits <= (length >= 7 ? 2 : length >= 5 ? 1 : 0);
 }
 
-function misfitOf(phrase: Phrase, { key, looseness }: Candidate) {
+function misfitOf(phrase: Phrase, place: Candidate) {
+  const { key, looseness, name, city } = place;
+  if (isCentre(place) && phrase.looseness > 0) return Infinity;
+  // Koregaon Park is in Pune, and the village of Koregaon an hour away.
+  if (!city && phrase.looseness > LOOSENESS.qualifier) return Infinity;
   const leftOut = phrase.looseness + looseness;
   if (key === phrase.key) return leftOut;
-  if (phrase.isOpen && key.startsWith(phrase.key)) return leftOut + MISFIT.unfinished;
+  if (phrase.isOpen && key.startsWith(phrase.key)) {
+    return (
+      leftOut + (keyOfName(name).startsWith(phrase.key) ? MISFIT.unfinished : MISFIT.unfinishedOtherName)
+    );
+  }
   const couldPass = leftOut + MISFIT.misspelt <= MISFIT.worstAccepted;
   return couldPass && isMisspelling(phrase.key, key) ? leftOut + MISFIT.misspelt : Infinity;
 }
@@ -47,24 +59,21 @@ export const matchesAmong = (candidates: Candidate[], phrases: Phrase[]): Match[
   candidates.flatMap((place) =>
     phrases.flatMap((phrase) => {
       const misfit = misfitOf(phrase, place);
-      const bonus = place.kind === 'city' && misfit === 0 ? NAMED_CITY_BONUS : 0;
+      const bonus = isCity(place) && misfit === 0 ? NAMED_CITY_BONUS : 0;
       return misfit <= MISFIT.worstAccepted
         ? { place, cost: misfit + phrase.doubt - place.prominence - bonus }
         : [];
     }),
   );
 
-export const kmBetween = (from: Point, to: Point) => metresBetween(from, to) / 1000;
-
 /** About 1 at 5 km, 4 at 100 km and 7 at 1,000 km. */
 export const costOfDistance = (place: Point, from?: Point) =>
   from ? 3 * Math.log10(1 + kmBetween(from, place) / 5) : 0;
 
-/** Each place once, best first. */
-export function ranked(matches: Match[], position?: Point) {
-  const places = matches
-    .map(({ place, cost }) => ({ place, cost: cost + costOfDistance(place, position) }))
-    .sort((a, b) => a.cost - b.cost || a.place.name.length - b.place.name.length)
-    .map(({ place }) => [place.id, place] as const);
-  return [...new Map(places).values()];
+export function bestFirst(matches: Match[], position?: Point) {
+  const sorted = sortBy(matches, [
+    ({ place, cost }) => cost + costOfDistance(place, position),
+    ({ place }) => place.name.length,
+  ]);
+  return uniqBy(sorted, ({ place }) => place.id).map(({ place }) => place);
 }

@@ -1,15 +1,14 @@
 import type { Point } from '@oddjobs/core/geo';
+import { uniqBy } from 'es-toolkit';
 import type { Database } from '../../platform/database/database';
 import { readAddress, type Address } from './address';
 import { findAnywhere, findWithin } from './find';
-import { endingsOf, findMentions, isCity, isNearAny, type Mention } from './mentions';
+import { endingsOf, findMentions, isNearAny, type Mention } from './mentions';
 import { phrasesAnywhere } from './phrases';
-import { shortName, type PlaceRow } from './place';
+import { isCentre, isCity, isMetro, toPlace, type PlaceRow } from './place';
+import { bestFirst } from './rank';
 
 const MOST_RESULTS = 8;
-
-/** Ten lakh people. A smaller city's name, such as Gandhinagar, is often a neighbourhood's too. */
-const UNMISTAKABLE_PROMINENCE = 6;
 
 interface Search extends Awaited<ReturnType<typeof findMentions>> {
   db: Database;
@@ -27,36 +26,48 @@ const inItsCity: Reading = async ({ db, city, position }) => {
 
 const inItsTown: Reading = async ({ db, town, position }) => (town ? findWithin(db, town, position) : []);
 
-/** The cities that the last words could be, half typed or misspelt. */
-async function guessCity({ db, address: { parts, state }, position }: Search): Promise<Mention | undefined> {
-  for (const { key, rest } of endingsOf(parts)
-    .filter(({ rest }) => rest.length > 0)
-    .slice(-2)) {
+/** The cities that the last word or two could be, half typed or misspelt. */
+async function guessCity({
+  db,
+  address: { parts, state },
+  town,
+  position,
+}: Search): Promise<Mention | undefined> {
+  const endings = endingsOf(parts).filter(({ rest }) => rest.length > 0);
+  for (const { key, rest } of endings.slice(-2)) {
     const places = await findAnywhere(db, [{ key, looseness: 0, doubt: 0, isOpen: true }], state, position);
-    if (places.some(isCity)) return { areas: places.filter(isCity), rest };
+    // Words that already name a town, as "Banga" does, give way only to a metro.
+    const cities = places
+      .filter(town ? isMetro : isCity)
+      .map((place) => ({ place, cost: -place.prominence }));
+    if (cities.length > 0) return { areas: bestFirst(cities, position), rest };
   }
   return undefined;
 }
 
 const inGuessedCity: Reading = async (search) => {
-  const guess = search.city ? undefined : await guessCity(search);
+  const guess = await guessCity(search);
   return guess ? findWithin(search.db, guess, search.position) : [];
 };
 
-const anywhere: Reading = async ({ db, address: { parts, state }, city, position }) => {
-  const last = parts.findLast(({ isLandmark }) => !isLandmark) ?? parts.at(-1);
-  if (!last || (city && parts.length > 1)) return [];
-  const phrases = phrasesAnywhere(last).filter(({ looseness }) => !city || looseness === 0);
-  const places = await findAnywhere(db, phrases, state, position);
-  if (parts.length === 1) return places;
-  // An address whose neighbourhood is unknown must not become the centre of its city.
-  return places.slice(0, 1).some(isCity) ? [] : places.filter((place) => !isCity(place));
+/** Without a comma, "Rajiv Gandhi Nagar" is more likely one name than a "Rajiv" in Gandhinagar. */
+const asOneName: Reading = async ({ db, address: { parts, state }, position }) => {
+  if (parts.length !== 1) return [];
+  const phrases = parts.flatMap(phrasesAnywhere).filter(({ looseness }) => looseness === 0);
+  return findAnywhere(db, phrases, state, position);
+};
+
+const byItsLastName: Reading = async ({ db, address: { parts, state }, city, position }) => {
+  const last = parts.findLast(({ isAside }) => !isAside);
+  if (!last || city) return [];
+  const places = await findAnywhere(db, phrasesAnywhere(last), state, position);
+  // An address whose neighbourhood is unknown must not become the centre of its town.
+  return places.slice(0, 1).some(isCentre) ? [] : places.filter((place) => !isCentre(place));
 };
 
 async function byName(search: Search) {
-  // Without a comma, "Rajiv Gandhi Nagar" is more likely one name than a "Rajiv" in Gandhinagar.
-  const inAreas = [inItsCity, inItsTown, inGuessedCity];
-  for (const read of search.address.parts.length > 1 ? [...inAreas, anywhere] : [anywhere, ...inAreas]) {
+  const inAreas = search.isCityCertain ? [inItsCity, inItsTown] : [inItsTown, inGuessedCity, inItsCity];
+  for (const read of [asOneName, ...inAreas, byItsLastName]) {
     const places = await read(search);
     if (places.length > 0) return places;
   }
@@ -64,12 +75,17 @@ async function byName(search: Search) {
 }
 
 async function byPin(search: Search, pin: PlaceRow) {
-  const { db, address, city, position } = search;
+  const { db, address, city, town, position } = search;
   const isInCity = city && isNearAny(pin, city.areas);
-  const isMistyped = !isInCity && city?.areas.some(({ prominence }) => prominence >= UNMISTAKABLE_PROMINENCE);
+  const isMistyped = !isInCity && city?.areas.some(isMetro);
   if (city && isMistyped) return findWithin(db, city, position);
 
-  const around = await findWithin(db, { areas: [pin], rest: isInCity ? city.rest : address.parts });
+  const rest = isInCity
+    ? city.rest
+    : town && isNearAny(pin, town.areas.filter(isCentre))
+      ? town.rest
+      : address.parts;
+  const around = await findWithin(db, { areas: [pin], rest });
   if (around.length > 0 || !isInCity) return [...around, pin];
   // People who do not know their PIN code give the city's first.
   const further = await findWithin(db, city, pin);
@@ -85,18 +101,13 @@ async function beginSearch(db: Database, typed: string, position?: Point): Promi
 export async function placesOfAddress(db: Database, typed: string, position?: Point) {
   const search = await beginSearch(db, typed, position);
   const places = search.pin ? await byPin(search, search.pin) : await byName(search);
-  return places
-    .filter(
-      (place, index) =>
-        places.findIndex((other) => shortName(other) === shortName(place) && other.state === place.state) ===
-        index,
-    )
-    .slice(0, MOST_RESULTS);
+  return uniqBy(places, (place) => toPlace(place).display_name).slice(0, MOST_RESULTS);
 }
 
 /** The city or town that a typed address names, whether or not the rest is known. */
 export async function cityOfAddress(db: Database, typed: string, position?: Point) {
   const search = await beginSearch(db, typed, position);
-  const mention = search.city ?? search.town ?? (await guessCity(search));
+  const { city, town } = search;
+  const mention = city?.areas.some(isMetro) ? city : (town ?? city ?? (await guessCity(search)));
   return mention?.areas[0] ?? search.pin;
 }

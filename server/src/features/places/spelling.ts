@@ -25,6 +25,7 @@ const SHORT_FORMS = {
   road: 'rd rod',
   sector: 'sec sect sektr',
   station: 'stn rs',
+  village: 'vill vpo',
   west: 'pscim',
 };
 
@@ -80,7 +81,7 @@ const ALIKE: [RegExp, string][] = [
   [/([a-z])\1+/g, '$1'],
 ];
 
-/** What names are compared by. "Marathahalli" and "Maratha Hally" have one key. */
+/** What names are compared by. "Kukatpally" and "Kukat Palli" have one key. */
 export const keyOf = (words: string[]) =>
   ALIKE.reduce((key, [spelling, usual]) => key.replace(spelling, usual), words.join(' '));
 

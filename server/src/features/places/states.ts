@@ -8,6 +8,7 @@ const STATES: [string, ...string[]][] = [
   ['Assam'],
   ['Bihar'],
   ['Chhattisgarh', 'CG'],
+  ['Dadra and Nagar Haveli and Daman and Diu', 'Dadra and Nagar Haveli', 'Daman and Diu'],
   ['Goa'],
   ['Gujarat', 'Gujrat', 'GJ'],
   ['Haryana', 'HR', 'हरियाणा'],

@@ -41,17 +41,16 @@ export const statusOf = async (job) => (await viewOf(job)).status;
 
 export const matchesOf = ({ customer, params }) => customer.call(listRequestMatches, { params });
 
-const until = (server, condition) =>
-  expect
-    .poll(async () => (await sql`select ${condition} as met`.execute(server.db)).rows[0].met, {
-      timeout: 20_000,
-    })
-    .toBe(true);
+async function untilCount(server, rows, count) {
+  const counted = async () => (await sql`select count(*) from ${rows}`.execute(server.db)).rows[0].count;
+  await expect.poll(counted, { timeout: 20_000 }).toBe(count);
+}
 
-export const tasksDone = (server) => until(server, sql`not exists (select from graphile_worker.jobs)`);
+export const tasksDone = (server) => untilCount(server, sql`graphile_worker.jobs where run_at <= now()`, 0);
 
-export const someoneWaitsForALock = (server) =>
-  until(
+export const waitingForLocks = (server, count) =>
+  untilCount(
     server,
-    sql`exists (select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock')`,
+    sql`pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+    count,
   );

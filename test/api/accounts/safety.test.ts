@@ -9,7 +9,7 @@ import { lockRequest } from '@oddjobs/server/features/requests/request';
 import { transact } from '@oddjobs/server/platform/transaction';
 import { describe, expect, test } from 'vitest';
 import { fund, post } from '../../../dev/server/people/errands';
-import { keyed, matchesOf, outcome, repeatedly, someoneWaitsForALock, viewOf } from '../../support/checks';
+import { keyed, matchesOf, outcome, repeatedly, viewOf, waitingForLocks } from '../../support/checks';
 import { contestedJob, jobAt, newCustomer, newHelper, yardJob } from '../../support/scenes';
 import { serverForFile } from '../../support/server-for-file';
 
@@ -87,7 +87,7 @@ describe('a block', () => {
     const { blocking } = await transact(server.context, async (tx) => {
       await rematch(tx, await lockRequest(tx, job.requestId));
       const blocking = block(job.customer, newcomer);
-      await someoneWaitsForALock(server);
+      await waitingForLocks(server, 1);
       return { blocking };
     });
     await blocking;

@@ -1,4 +1,5 @@
 import { getMessage, listMessages, markThreadRead, sendMessage } from '@oddjobs/core/api/chat';
+import { cancelJob } from '@oddjobs/core/api/jobs';
 import { getThread } from '@oddjobs/core/api/matching';
 import { createChatUpload } from '@oddjobs/core/api/photos';
 import { range } from 'es-toolkit';
@@ -86,7 +87,7 @@ test('unread messages are one notification until all are read, and the sender se
   ]);
 });
 
-test("on booking, the other helpers' threads become read-only", async () => {
+test("on booking, the other helpers' threads become read-only, and the pair's when the job ends", async () => {
   const { rival, ...job } = await contestedJob(server);
   const body = keyed({ text: 'I can come today' });
   const sent = await send(rival.helper, rival, body);
@@ -98,4 +99,6 @@ test("on booking, the other helpers' threads become read-only", async () => {
   }
   expect(await send(rival.helper, rival, body)).toEqual(sent);
   expect(await outcome(send(job.helper, job, { text: 'On my way' }))).toBe('ok');
+  await job.customer.call(cancelJob, job);
+  expect(await outcome(send(job.helper, job, { text: 'Why?' }))).toBe('threadClosed');
 });

@@ -1,9 +1,20 @@
+import { setHelperActive } from '@oddjobs/core/api/helpers';
 import * as api from '@oddjobs/core/api/jobs';
 import { listNotifications } from '@oddjobs/core/api/notifications';
 import { describe, expect, test } from 'vitest';
 import { fund } from '../../../dev/server/people/errands';
 import { balancesOf } from '../../support/books';
-import { DAY, fromNow, keyed, matchesOf, notices, outcome, repeatedly, viewOf } from '../../support/checks';
+import {
+  DAY,
+  fromNow,
+  keyed,
+  matchesOf,
+  notices,
+  outcome,
+  repeatedly,
+  viewOf,
+  waitingForLocks,
+} from '../../support/checks';
 import { contestedJob, jobAt, newCustomer, newHelper, northOf } from '../../support/scenes';
 import { serverForFile } from '../../support/server-for-file';
 
@@ -88,6 +99,24 @@ test('"Work done" asks the customer once and moves no money', async () => {
     booking: { workDoneAt: expect.any(String), payment: { status: 'Held' } },
   });
   expect(await notices(job.customer, 'workDone')).toHaveLength(1);
+});
+
+test('completing a job does not deadlock with its helper saving their settings', async () => {
+  const job = await jobAt(server, 'InProgress');
+  const calls = await server.db.transaction().execute(async (db) => {
+    await db
+      .selectFrom('helperProfiles')
+      .selectAll()
+      .where('userId', '=', job.helper.id)
+      .forShare()
+      .execute();
+    const saving = outcome(job.helper.call(setHelperActive, { body: { active: true } }));
+    await waitingForLocks(server, 1);
+    const completing = outcome(act(job, 'customer', 'completeJob'));
+    await waitingForLocks(server, 2);
+    return [saving, completing];
+  });
+  expect(await Promise.all(calls)).toEqual(['ok', 'ok']);
 });
 
 describe('cancelling', () => {

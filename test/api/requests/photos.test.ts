@@ -135,8 +135,10 @@ test.each([
   expect((await customer.send(url)).status).toBe(200);
 });
 
-test('a file of exactly 30 MB is taken', async () => {
+test('exactly 30 MB is taken, and no more though the length is not declared', async () => {
   expect(await outcome(uploaded(paddedTo(30 * 2 ** 20)))).toBe('ok');
+  const body = new Blob([paddedTo(30 * 2 ** 20 + 1)]).stream();
+  expect((await customer.send(await newUrl(), { method: 'PUT', body, duplex: 'half' })).status).toBe(413);
 });
 
 test("upload URLs lie under their request's id, come once for a key, and are their owner's alone", async () => {

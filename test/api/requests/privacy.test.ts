@@ -5,6 +5,7 @@ import { getThread, listMyMatches, listNearbyJobs, listRequestMatches } from '@o
 import { listNotifications } from '@oddjobs/core/api/notifications';
 import { listMyRequests } from '@oddjobs/core/api/requests';
 import { listHelperReviews } from '@oddjobs/core/api/reviews';
+import { blockUser, listBlocks } from '@oddjobs/core/api/safety';
 import { expect, test } from 'vitest';
 import { fund } from '../../../dev/server/people/errands';
 import { outcome, viewOf } from '../../support/checks';
@@ -14,8 +15,10 @@ import { serverForFile } from '../../support/server-for-file';
 const server = await serverForFile();
 const stranger = await newHelper(server, freshSpot());
 
-async function jobWithSecrets() {
-  const customer = await newCustomer(server, { name: 'Asha Venkataraman', birthday: '1971-11-23' });
+const name = 'Asha Venkataraman';
+
+async function jobWithSecrets(customer) {
+  customer ??= await newCustomer(server, { name, birthday: '1971-11-23' });
   const { rival, ...job } = await contestedJob(server, { customer, offer: { note: 'My own terms' } });
   return { ...job, rival: rival.helper, matchIds: [job.matchId, rival.matchId] };
 }
@@ -27,6 +30,7 @@ async function secretsKnownTo(person, { customer, helper, params, spot, matchIds
     [listRequestMatches, { params }],
     [listNotifications, {}],
     [listNearbyJobs, {}],
+    [listBlocks, {}],
     ...[getHelperProfile, listHelperReviews].flatMap((read) =>
       [helper, customer].map(({ id }) => [read, { params: { helperId: id } }]),
     ),
@@ -99,6 +103,16 @@ test('the booked pair alone share the address, phones and door code, until the j
 
   expect(await secretsKnownTo(customer, job)).toEqual(['address', 'point', 'surname', 'offer']);
   expect(await secretsKnownTo(helper, job)).toEqual(['surname', 'offer']);
+});
+
+test('a customer who is also a helper is not given away by their profile, or by being blocked', async () => {
+  const job = await jobWithSecrets(await newHelper(server, freshSpot(), { name }));
+  expect(await secretsKnownTo(job.rival, job)).toEqual([]);
+  await job.rival.call(blockUser, { params: { userId: job.customer.id } });
+  expect(await secretsKnownTo(job.rival, job)).toEqual([]);
+
+  const profile = await job.customer.call(getHelperProfile, { params: { helperId: job.helper.id } });
+  expect(profile).toMatchObject({ name: 'Ravi Kumar', photoUrl: expect.any(String) });
 });
 
 test('cancelling takes them back too', async () => {

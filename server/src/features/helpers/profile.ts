@@ -6,6 +6,7 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../platform/database/database';
 import type { DB } from '../../platform/database/tables';
 import { notBlocked } from '../accounts/blocks';
+import { asStranger, isStrangerTo } from '../accounts/strangers';
 
 /** A helper's card, as one column of another query. */
 export const helperCard = (helperId: Expression<string>) =>
@@ -27,6 +28,7 @@ export async function readProfile(db: Database, viewerId: string, helperId: stri
       'categories',
       'createdAt as memberSince',
       helperCard(eb.ref('users.id')).as('card'),
+      isStrangerTo(viewerId),
     ])
     .where('userId', '=', helperId)
     .where('isHelper', '=', true)
@@ -45,5 +47,6 @@ export async function readProfile(db: Database, viewerId: string, helperId: stri
     { length: limits.stars.max },
     (_, index) => counts.find(({ stars }) => stars === index + 1)?.reviews ?? 0,
   );
-  return { ...profile, ...profile.card, starCounts };
+  // A customer may be a helper too, and their profile must not give away what their request keeps back.
+  return { ...profile, ...(profile.isStranger ? asStranger(profile.card) : profile.card), starCounts };
 }

@@ -77,12 +77,13 @@ export const consequences: Record<Exclude<Status, 'Open'>, Consequence> = {
 
   async Completed(tx, request, { actor, note, order }) {
     if (!order) throw new Error('A job completes only by a release');
-    await endBooking(tx, request.id, order.helperId);
+    // The profile's row before the queue's, in the order that saving a helper's settings locks them.
     await tx.db
       .updateTable('helperProfiles')
       .set((eb) => ({ jobsCompleted: eb('jobsCompleted', '+', 1) }))
       .where('userId', '=', order.helperId)
       .execute();
+    await endBooking(tx, request.id, order.helperId);
     const customer = actor === 'customer' ? undefined : 'completedForYou';
     await tellPair(
       tx,

@@ -1,9 +1,9 @@
 import { refuse } from '@oddjobs/core/errors';
-import { firstName } from '@oddjobs/core/names';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../platform/database/database';
 import { prepared, type Slots } from '../../platform/database/prepared';
+import { asStranger } from '../accounts/strangers';
 import { findUser } from '../accounts/users';
 import { helperCard } from '../helpers/profile';
 import { outlineColumns } from '../requests/lists';
@@ -62,7 +62,6 @@ export async function compareMatches(context: Context, userId: string, requestId
   return role === 'customer' ? readMatches(context, userId, requestId) : refuse('notAllowed');
 }
 
-/** Until a helper is booked, they know the customer by first name alone. */
 export async function customerAsSeenBy(
   db: Database,
   userId: string,
@@ -70,7 +69,7 @@ export async function customerAsSeenBy(
 ) {
   const { id, name, photoUrl } = await findUser(db, request.customerId);
   const isKnown = userId === request.customerId || userId === request.bookedHelperId;
-  return isKnown ? { id, name, photoUrl } : { id, name: firstName(name), photoUrl: null };
+  return isKnown ? { id, name, photoUrl } : asStranger({ id, name });
 }
 
 export async function readThread(context: Context, userId: string, matchId: string) {

@@ -1,4 +1,6 @@
 import { uploadPhoto } from '@oddjobs/core/api/photos';
+import { refuse } from '@oddjobs/core/errors';
+import { limits } from '@oddjobs/core/limits';
 import type { Feature } from '../../context';
 import { receivePhoto, sweepPhotos } from './files';
 import { photoUrlOf } from './uploads';
@@ -17,9 +19,10 @@ export const photos: Feature = {
         done();
       };
     });
-    route(uploadPhoto, ({ userId, params, request }) =>
-      receivePhoto(context, userId, photoUrlOf(params), request.raw),
-    );
+    route(uploadPhoto, ({ userId, params, request }) => {
+      if (Number(request.headers['content-length']) > limits.photoBytes) refuse('photoTooLarge');
+      return receivePhoto(context, userId, photoUrlOf(params), request.raw);
+    });
   },
   sweeps: [sweepPhotos],
 };

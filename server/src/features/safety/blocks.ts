@@ -1,11 +1,11 @@
 import type { PageQuery } from '@oddjobs/core/fields/page';
 import { can, liveStatuses } from '@oddjobs/core/job-flow';
-import { firstName } from '@oddjobs/core/names';
 import type { Context, Tx } from '../../context';
 import type { Database } from '../../platform/database/database';
 import { pagedQuery } from '../../platform/database/page';
 import type { Slots } from '../../platform/database/prepared';
 import { transact } from '../../platform/transaction';
+import { asStranger, isStrangerTo } from '../accounts/strangers';
 import { advance } from '../jobs/advance';
 import { replaceHelper } from '../matching/closing';
 import type { Match } from '../matching/match';
@@ -72,15 +72,12 @@ const pageOfBlocks = pagedQuery((db, $: Slots<{ blockerId: string }>) =>
   db
     .selectFrom('blocks')
     .innerJoin('users', 'users.id', 'blockedId')
-    .select(['users.id', 'name', 'photoUrl', 'isHelper', 'blocks.createdAt'])
+    .select(['users.id', 'name', 'photoUrl', 'blocks.createdAt', isStrangerTo($.blockerId)])
     .where('blockerId', '=', $.blockerId),
 );
 
 /** Blocking a customer must not reveal more of them than their request did. */
 export async function listBlocks(db: Database, blockerId: string, query: PageQuery) {
   const page = await pageOfBlocks(db, { blockerId }, query);
-  const items = page.items.map((user) =>
-    user.isHelper ? user : { ...user, name: firstName(user.name), photoUrl: null },
-  );
-  return { ...page, items };
+  return { ...page, items: page.items.map((user) => (user.isStranger ? asStranger(user) : user)) };
 }

@@ -3,6 +3,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ApiProvider } from './api/api-provider';
 import { DeviceContext, type Device } from './device/device';
 import { OnlineProvider } from './device/online';
+import { UnsentProvider } from './features/chat/unsent-provider';
 import { Navigator } from './navigation/navigator';
 import { CrashBoundary } from './root/crash-boundary';
 import { WithOfflineBanner } from './root/offline-banner';
@@ -22,7 +23,9 @@ function SessionScreens({ apiUrl, launch }: { apiUrl: string; launch: Launch }) 
       storedAnswers={token && token === launch.token ? launch.answers : undefined}
     >
       <WithOfflineBanner>
-        <Navigator />
+        <UnsentProvider>
+          <Navigator />
+        </UnsentProvider>
       </WithOfflineBanner>
     </ApiProvider>
   );

@@ -34,6 +34,8 @@ export interface TextBoxProps extends Omit<TextInputProps, 'style'> {
   kind?: keyof typeof kinds;
   /** How many lines a multiline box shows while empty. */
   lines?: number;
+  /** How many it grows to before it scrolls. */
+  mostLines?: number;
   invalid?: boolean;
   ref?: Ref<TextInput>;
 }
@@ -43,6 +45,7 @@ export function TextBox({
   label,
   kind = 'text',
   lines = 3,
+  mostLines = 7,
   invalid,
   onFocus,
   onBlur,
@@ -90,7 +93,10 @@ export function TextBox({
         style={[
           styles.input,
           { color: colors.ink },
-          input.multiline && [styles.multiline, { minHeight: lines * lineHeight + 2 * space.md }],
+          input.multiline && [
+            styles.multiline,
+            { minHeight: heightOf(lines), maxHeight: heightOf(mostLines) },
+          ],
         ]}
       />
       {secret && (
@@ -106,6 +112,8 @@ export function TextBox({
 
 // iOS sets a single line of input off centre when it is given a line height.
 const { lineHeight, ...face } = typeScale.body;
+
+const heightOf = (lines: number) => lines * lineHeight + 2 * space.md;
 
 // A phone's multiline input grows by itself. A browser's has to be told to.
 const growsWithText = Platform.select({ web: { fieldSizing: 'content' } });
@@ -126,7 +134,6 @@ const styles = StyleSheet.create({
   multiline: {
     ...growsWithText,
     lineHeight,
-    maxHeight: 200,
     paddingVertical: space.md,
     verticalAlign: 'top',
   },

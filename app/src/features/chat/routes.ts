@@ -1,4 +1,5 @@
 import type { Screens } from '../../navigation/routes';
+import { ChatScreen } from './chat-screen';
 
 declare module '../../navigation/routes' {
   interface RouteParams {
@@ -6,4 +7,4 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const chatScreens: Screens = {};
+export const chatScreens: Screens = { Chat: { component: ChatScreen } };

@@ -1,4 +1,6 @@
 import type { Screens } from '../../navigation/routes';
+import { EarningsScreen } from './earnings-screen';
+import { ReceiptScreen } from './receipt-screen';
 
 declare module '../../navigation/routes' {
   interface RouteParams {
@@ -7,4 +9,7 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const moneyScreens: Screens = {};
+export const moneyScreens: Screens = {
+  Earnings: { component: EarningsScreen },
+  Receipt: { component: ReceiptScreen },
+};

@@ -1,4 +1,6 @@
 import type { Screens } from '../../navigation/routes';
+import { MakeOfferScreen } from './make-offer-screen';
+import { OfferReviewScreen } from './offer-review-screen';
 
 declare module '../../navigation/routes' {
   interface RouteParams {
@@ -7,4 +9,7 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const offersScreens: Screens = {};
+export const offersScreens: Screens = {
+  MakeOffer: { component: MakeOfferScreen },
+  OfferReview: { component: OfferReviewScreen },
+};

@@ -5,23 +5,25 @@ import { pricePaise, typedRupees } from '@oddjobs/core/fields/amount';
 import { reject } from '@oddjobs/core/fields/problems';
 import { can } from '@oddjobs/core/job-flow';
 import { plannedTimeProblem } from '@oddjobs/core/time';
+import { addHours } from 'date-fns/addHours';
+import { startOfHour } from 'date-fns/startOfHour';
 import * as z from 'zod';
 
 export type Terms = Omit<Input<typeof makeOffer>['body'], 'key'>;
 
 export const typedPrice = typedRupees.pipe(pricePaise);
 
+export const plannedTime = (now: () => Date) =>
+  z.date().transform((time, context) => {
+    const problem = plannedTimeProblem(time, now());
+    return problem ? reject(context, problem) : time.toISOString();
+  });
+
 export const termsForm = (now: () => Date) =>
   z.object({
     amountPaise: typedPrice,
     note: makeOffer.body.shape.note,
-    startsAt: z
-      .date()
-      .transform((time, context) => {
-        const problem = plannedTimeProblem(time, now());
-        return problem ? reject(context, problem) : time.toISOString();
-      })
-      .nullable(),
+    startsAt: plannedTime(now).nullable(),
   });
 
 export const activeOffer = ({ offer }: Thread) => (offer?.state === 'Active' ? offer : null);
@@ -30,6 +32,9 @@ export const canOffer = ({ role, request, closed }: Thread) => !closed && can(ro
 
 export const ifAhead = (time: string | null | undefined, now: Date) =>
   time && new Date(time) > now ? new Date(time) : null;
+
+export const suggestedTime = (preferred: string | null, now: Date) =>
+  ifAhead(preferred, now) ?? startOfHour(addHours(now, 2));
 
 /** A first offer starts at the budget, and a later one where the last left off. */
 export const startingTerms = ({ offer, request }: Thread, now: Date) => ({

@@ -1,0 +1,141 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { Thread } from '@oddjobs/core/api/matching';
+import { lengths, limits } from '@oddjobs/core/limits';
+import { billFor, formatRupees } from '@oddjobs/core/money';
+import { useState, type ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { showOnForm } from '../../api/use-write';
+import { useDevice } from '../../device/device';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { NoJobsArt } from '../../ui/art/vignettes';
+import { Button } from '../../ui/button';
+import { FormField } from '../../ui/field';
+import { useFormat } from '../../ui/format';
+import { Header } from '../../ui/header';
+import { Loaded } from '../../ui/loaded';
+import { Bill } from '../../ui/money';
+import { Notice } from '../../ui/notice';
+import { Panel } from '../../ui/panel';
+import { Screen } from '../../ui/screen';
+import { EmptyState } from '../../ui/states';
+import { Text } from '../../ui/text';
+import { TextField } from '../../ui/text-field';
+import { showToast } from '../../ui/toast';
+import { useMakeOffer, useThread } from './data';
+import { StartTimeInput } from './start-time-input';
+import { activeOffer, canOffer, startingTerms, termsForm, typedPrice } from './terms';
+
+function WhoGetsWhat({ typed }: { typed: string }) {
+  const { t } = useTranslation();
+  const { amountPaise, feePaise } = billFor(typedPrice.safeParse(typed).data ?? 0);
+  return (
+    <Panel>
+      <Bill
+        lines={[
+          { label: t('offers.make.youReceive'), paise: amountPaise },
+          { label: t('money.lines.fee', { percent: limits.feePercent }), paise: feePaise },
+        ]}
+        totalLabel={t('offers.make.customerPays')}
+      />
+    </Panel>
+  );
+}
+
+function OfferForm({ thread, header }: { thread: Thread; header: ReactNode }) {
+  const { t } = useTranslation();
+  const { now } = useDevice();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const { budgetPaise, preferredStart, preferredEnd } = thread.request;
+  const preferred = preferredStart && preferredEnd && format.timeWindow(preferredStart, preferredEnd, now());
+  const [replaced] = useState(activeOffer(thread));
+
+  const form = useForm({
+    resolver: zodResolver(termsForm(now)),
+    defaultValues: startingTerms(thread, now()),
+  });
+  const typed = useWatch({ control: form.control, name: 'amountPaise' });
+  const send = useMakeOffer(thread.id, thread.requestId, {
+    onError: showOnForm(form),
+    onDone() {
+      showToast.success(t('offers.make.sent'));
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  });
+  const submit = form.handleSubmit((terms) => send.run(terms));
+
+  return (
+    <Screen
+      gap="lg"
+      header={header}
+      footer={<Button label={t('offers.make.send')} {...send.state} onPress={submit} />}
+    >
+      {replaced && (
+        <Notice message={t('offers.make.replaces', { amount: formatRupees(replaced.amountPaise) })} />
+      )}
+      <TextField
+        control={form.control}
+        name="amountPaise"
+        kind="rupees"
+        selectTextOnFocus
+        label={t('offers.yourPrice')}
+        hint={t('offers.make.budget', { amount: formatRupees(budgetPaise) })}
+        onNext={() => form.setFocus('note')}
+      />
+      <WhoGetsWhat typed={typed} />
+      <TextField
+        control={form.control}
+        name="note"
+        optional
+        multiline
+        lines={2}
+        limit={lengths.offerNote.max}
+        label={t('offers.make.note')}
+        placeholder={t('offers.make.noteExample')}
+      />
+      <FormField
+        control={form.control}
+        name="startsAt"
+        optional
+        label={t('offers.make.time')}
+        hint={preferred ? t('offers.make.preferred', { when: preferred }) : undefined}
+      >
+        {(input) => <StartTimeInput preferredStart={preferredStart} {...input} />}
+      </FormField>
+      <Text variant="small" tone="inkSoft">
+        {t('offers.make.lasts')}
+      </Text>
+    </Screen>
+  );
+}
+
+export function MakeOfferScreen({ navigation, route }: ScreenProps<'MakeOffer'>) {
+  const { t } = useTranslation();
+  const query = useThread(route.params.matchId);
+  const header = (
+    <Header
+      title={t('offers.make.title')}
+      subtitle={query.data?.request.title}
+      oneLine
+      onBack={() => navigation.goBack()}
+    />
+  );
+  return (
+    <Loaded query={query} header={header}>
+      {(thread) =>
+        canOffer(thread) ? (
+          <OfferForm thread={thread} header={header} />
+        ) : (
+          <Screen header={header}>
+            <EmptyState
+              art={NoJobsArt}
+              title={t('errors.jobUnavailable')}
+              message={t('offers.make.closed')}
+            />
+          </Screen>
+        )
+      }
+    </Loaded>
+  );
+}

@@ -24,11 +24,13 @@ export interface WriteOptions<Result = unknown> {
   onError?: (error: ApiError) => boolean;
 }
 
-/** An `onError` that puts the server's problems under the form's fields of the same names. */
+/** An `onError` that puts the server's problems under the form's fields. `formNames` lists those named otherwise. */
 export const showOnForm =
-  <Values extends FieldValues>(form: Form<Values>) =>
+  <Values extends FieldValues>(form: Form<Values>, formNames: Partial<Record<string, Path<Values>>> = {}) =>
   ({ fields = {} }: ApiError) => {
-    const shown = Object.entries(fields).filter(([path]) => path.replace(/\..*/, '') in form.getValues());
+    const shown = Object.entries(fields)
+      .map(([path, message]) => [formNames[path] ?? path, message] as const)
+      .filter(([path]) => path.replace(/\..*/, '') in form.getValues());
     shown.forEach(([path, message], index) => {
       form.setError(path.replace(/\.\d+$/, '') as Path<Values>, { message }, { shouldFocus: index === 0 });
     });

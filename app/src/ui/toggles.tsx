@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import type { ChoiceProps, ToggleProps } from './choice';
 import { Icon } from './icon';
@@ -20,7 +21,14 @@ function Wording({ label, hint }: Pick<ToggleProps, 'label' | 'hint'>) {
   );
 }
 
-export function Checkbox({ label, hint, value, onChange, disabled }: ToggleProps) {
+export function Checkbox({
+  label,
+  hint,
+  value,
+  onChange,
+  disabled,
+  trailing,
+}: ToggleProps & { trailing?: ReactNode }) {
   const { colors } = useTheme();
   const look = value
     ? { backgroundColor: colors.accent, borderColor: colors.accent }
@@ -36,6 +44,7 @@ export function Checkbox({ label, hint, value, onChange, disabled }: ToggleProps
     >
       <View style={[styles.box, look]}>{value && <Icon icon={Check} size={18} tone="onAccent" />}</View>
       <Wording label={label} hint={hint} />
+      {trailing}
     </Touchable>
   );
 }

@@ -25,8 +25,10 @@ const useSaveSetting = <Change>(
   options?: WriteOptions,
 ) =>
   useWrite(async ({ call, refresh, keyFor }, change: Change) => {
-    await refresh.put(getHelperSettings, await save(call, change, keyFor(change)));
+    const settings = await save(call, change, keyFor(change));
     await refresh.reads(getMe, getHelperProfile, listNearbyJobs, getEarnings);
+    // Last, since a wizard that was resumed shows the next step as soon as this is known.
+    await refresh.put(getHelperSettings, settings);
   }, options);
 
 export const useSaveAbout = (options: WriteOptions) =>

@@ -1,4 +1,6 @@
 import type { Screens } from '../../navigation/routes';
+import { MatchingScreen } from './matching-screen';
+import { NearbyJobsScreen } from './nearby-jobs-screen';
 
 declare module '../../navigation/routes' {
   interface RouteParams {
@@ -7,4 +9,7 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const matchingScreens: Screens = {};
+export const matchingScreens: Screens = {
+  Matching: { component: MatchingScreen },
+  NearbyJobs: { component: NearbyJobsScreen },
+};

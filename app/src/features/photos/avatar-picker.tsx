@@ -8,7 +8,6 @@ import { usePhotoSource } from '../../api/use-photo-source';
 import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { Row, Stack } from '../../ui/layout';
-import { Notice } from '../../ui/notice';
 import { ProgressBar } from '../../ui/progress';
 import { usePhotoPicker } from './use-photo-picker';
 import { useUpload } from './use-upload';
@@ -36,7 +35,7 @@ export function AvatarPicker({ name, value, onChange, onPendingChange }: AvatarP
   }
 
   const picker = usePhotoPicker({ facing: 'front', onPicked: (uri) => hold({ uri }) });
-  const { progress, error, retry } = useUpload({
+  const { progress, failed, retry } = useUpload({
     uri: unsent?.uri,
     issueUrl: async () => (await call(createAvatarUpload, { body: { key } })).uploadUrl,
     onUploaded(url) {
@@ -46,35 +45,29 @@ export function AvatarPicker({ name, value, onChange, onPendingChange }: AvatarP
   });
 
   return (
-    <Stack gap="md">
-      <Row gap="lg">
-        <Avatar size="xl" name={name} source={unsent ?? saved} />
-        {unsent ? (
-          <Stack grow gap="sm">
-            {!error && <ProgressBar label={t('photos.uploading')} value={progress} />}
-            <Button variant="quiet" label={t('common.remove')} onPress={() => hold(undefined)} />
-          </Stack>
-        ) : (
-          <Stack grow align="flex-start">
-            <Button
-              variant="secondary"
-              icon={CameraIcon}
-              label={t(value ? 'photos.change' : 'photos.add')}
-              loading={picker.busy}
-              onPress={picker.open}
-            />
-          </Stack>
-        )}
-      </Row>
-      {error && (
-        <Notice
-          tone="danger"
-          title={t('photos.uploadFailed')}
-          message={t(`errors.${error}`)}
-          action={{ label: t('common.retry'), onPress: retry }}
-        />
+    <Row gap="lg">
+      <Avatar size="xl" name={name} source={unsent ?? saved} />
+      {unsent ? (
+        <Stack grow gap="sm">
+          {failed ? (
+            <Button variant="danger" label={t('common.retry')} onPress={retry} />
+          ) : (
+            <ProgressBar label={t('photos.uploading')} value={progress} />
+          )}
+          <Button variant="quiet" label={t('common.remove')} onPress={() => hold(undefined)} />
+        </Stack>
+      ) : (
+        <Stack grow align="flex-start">
+          <Button
+            variant="secondary"
+            icon={CameraIcon}
+            label={t(value ? 'photos.change' : 'photos.add')}
+            loading={picker.busy}
+            onPress={picker.open}
+          />
+        </Stack>
       )}
       {picker.camera}
-    </Stack>
+    </Row>
   );
 }

@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/connection';
 import { codeOf } from '../../api/failure';
-import type { ErrorCode } from '@oddjobs/core/errors';
 import { useOnline } from '../../device/online';
+import { showToast } from '../../ui/toast';
 
 export interface Upload {
   /** The local file that is still to be sent, if any. */
@@ -13,13 +14,18 @@ export interface Upload {
 
 /** Sends a photo at once, and again on `retry` or when the network returns. */
 export function useUpload({ uri, issueUrl, onUploaded }: Upload) {
+  const { t } = useTranslation();
   const { upload } = useApi();
   const online = useOnline();
   const [tries, setTries] = useState(0);
   const [progress, setProgress] = useState(0);
-  const [error, setError] = useState<ErrorCode>();
+  const [failed, setFailed] = useState(false);
   const issue = useEffectEvent(issueUrl);
   const finish = useEffectEvent(onUploaded);
+  const fail = useEffectEvent((failure: unknown) => {
+    setFailed(true);
+    showToast.error(t('photos.uploadFailed', { reason: t(`errors.${codeOf(failure)}`) }));
+  });
 
   useEffect(() => {
     if (!uri || !online) return;
@@ -29,13 +35,13 @@ export function useUpload({ uri, issueUrl, onUploaded }: Upload) {
         await upload(uri, url, (fraction) => wanted && setProgress(fraction));
         if (wanted) finish(url);
       })
-      .catch((failure: unknown) => wanted && setError(codeOf(failure)));
+      .catch((failure: unknown) => wanted && fail(failure));
     return () => {
       wanted = false;
       setProgress(0);
-      setError(undefined);
+      setFailed(false);
     };
   }, [uri, online, tries, upload]);
 
-  return { progress, error, retry: () => setTries(tries + 1) };
+  return { progress, failed, retry: () => setTries(tries + 1) };
 }

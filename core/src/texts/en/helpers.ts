@@ -11,6 +11,7 @@ export const helpers = {
   },
   wizard: {
     title: 'Become a helper',
+    later: 'Finish later',
     finish: 'Start helping',
     done: "Helper mode is on. We'll tell you about jobs nearby",
   },
@@ -18,6 +19,7 @@ export const helpers = {
     name: 'Photo and bio',
     title: 'Introduce yourself',
     intro: 'Neighbours choose people they can recognise at the door.',
+    summary: 'What customers see first',
     photo: 'Profile photo',
     bio: 'Bio',
     bioExample: 'What are you good at? Which languages do you speak?',
@@ -65,7 +67,6 @@ export const helpers = {
     title: 'Helper settings',
     pause: 'Pause work',
     pauseHint: "You won't get new requests. Booked jobs carry on.",
-    paused: 'Your work is paused',
     viewProfile: 'See your public profile',
   },
 } as const;

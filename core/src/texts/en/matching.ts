@@ -7,7 +7,12 @@ export const matching = {
   offers_one: 'You have {{count}} offer. Open the helper to see it and book.',
   offers_other: 'You have {{count}} offers. Open a helper to see theirs and book.',
   nobody: "No helpers nearby yet, we'll notify you",
-  keepLooking: "Your request is posted, and we'll keep looking for 24 hours.",
+  keepLooking: "Your request stays open while we keep looking. You needn't wait here.",
+  offered: 'Offered {{amount}}',
+  unread_one: '{{count}} new message',
+  unread_other: '{{count}} new messages',
+  ended: 'The search has ended',
+  endedHint: 'Open the request to see where it stands.',
   viewRequest: 'View request',
   why: {
     customer: {
@@ -36,6 +41,8 @@ export const matching = {
     intro: 'These neighbours are still waiting for an offer.',
     all: 'All',
     volunteer: 'I can help',
+    paused: 'Your work is paused',
+    pausedHint: 'Resume it in Helper settings to see jobs again.',
     empty: 'No jobs waiting just now',
     emptyHint: 'Requests that still need an offer show here. More categories or a wider area bring you more.',
   },

@@ -10,7 +10,7 @@ export const photos = {
   tooMany_one: 'There was room for only {{count}} photo',
   tooMany_other: 'There was room for only {{count}} photos',
   uploading: 'Uploading photo',
-  uploadFailed: "The photo didn't upload",
+  uploadFailed: "The photo didn't upload. {{reason}}",
   numbered: 'Photo {{position}}',
   remove: 'Remove photo {{position}}',
   retry: 'Retry photo {{position}}',

@@ -21,18 +21,11 @@ export const requests = {
     tomorrowAfternoon: 'Tomorrow afternoon',
     tomorrowEvening: 'Tomorrow evening',
     custom: 'Choose a time',
-    preferredStart: {
-      label: 'From',
-      date: 'Start date',
-      time: 'Start time',
-    },
-    preferredEnd: {
-      label: 'Until',
-      date: 'End date',
-      time: 'End time',
-    },
+    until: 'Until',
+    from: 'From',
   },
   waitingForPhotos: 'You can submit once your photos have uploaded.',
+  sendingPhotosAgain: 'Your photos had expired, so we are uploading them again. Then tap Submit',
   draft: {
     kept: 'We kept your draft.',
     discard: 'Start afresh',

@@ -14,6 +14,7 @@ export const helpers: Translation<typeof english> = {
   },
   wizard: {
     title: 'मददगार बनें',
+    later: 'बाद में पूरा करें',
     finish: 'मदद शुरू करें',
     done: 'मददगार मोड चालू है। आसपास काम आते ही हम बताएँगे',
   },
@@ -21,6 +22,7 @@ export const helpers: Translation<typeof english> = {
     name: 'फ़ोटो और परिचय',
     title: 'अपना परिचय दें',
     intro: 'पड़ोसी उन्हें चुनते हैं जिन्हें वे दरवाज़े पर पहचान सकें।',
+    summary: 'ग्राहक सबसे पहले यही देखते हैं',
     photo: 'प्रोफ़ाइल फ़ोटो',
     bio: 'आपके बारे में',
     bioExample: 'आप किस काम में माहिर हैं? कौन-सी भाषाएँ बोलते हैं?',
@@ -68,7 +70,6 @@ export const helpers: Translation<typeof english> = {
     title: 'मददगार सेटिंग',
     pause: 'काम रोकें',
     pauseHint: 'नए अनुरोध नहीं आएँगे। बुक हुए काम चलते रहेंगे।',
-    paused: 'आपका काम रुका हुआ है',
     viewProfile: 'अपनी प्रोफ़ाइल देखें',
   },
 };

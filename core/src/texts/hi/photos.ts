@@ -13,7 +13,7 @@ export const photos: Translation<typeof english> = {
   tooMany_one: 'सिर्फ़ {{count}} फ़ोटो की जगह थी',
   tooMany_other: 'सिर्फ़ {{count}} फ़ोटो की जगह थी',
   uploading: 'फ़ोटो अपलोड हो रही है',
-  uploadFailed: 'फ़ोटो अपलोड नहीं हुई',
+  uploadFailed: 'फ़ोटो अपलोड नहीं हुई। {{reason}}',
   numbered: 'फ़ोटो {{position}}',
   remove: 'फ़ोटो {{position}} हटाएँ',
   retry: 'फ़ोटो {{position}} फिर भेजें',

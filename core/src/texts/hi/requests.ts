@@ -24,18 +24,11 @@ export const requests: Translation<typeof english> = {
     tomorrowAfternoon: 'कल दोपहर',
     tomorrowEvening: 'कल शाम',
     custom: 'समय चुनें',
-    preferredStart: {
-      label: 'कब से',
-      date: 'शुरू की तारीख',
-      time: 'शुरू का समय',
-    },
-    preferredEnd: {
-      label: 'कब तक',
-      date: 'आखिरी तारीख',
-      time: 'आखिरी समय',
-    },
+    until: 'कब तक',
+    from: 'कब से',
   },
   waitingForPhotos: 'फ़ोटो अपलोड होने के बाद आप जमा कर सकेंगे।',
+  sendingPhotosAgain: 'आपकी फ़ोटो का समय निकल गया था, हम उन्हें फिर अपलोड कर रहे हैं। उसके बाद “जमा करें” दबाएँ',
   draft: {
     kept: 'आपका अधूरा अनुरोध सेव है।',
     discard: 'नया शुरू करें',

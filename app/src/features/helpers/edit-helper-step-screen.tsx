@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../navigation/routes';
+import { Header } from '../../ui/header';
+import { showToast } from '../../ui/toast';
+import { StepForm } from './steps/step-form';
+
+export function EditHelperStepScreen({ navigation, route }: ScreenProps<'EditHelperStep'>) {
+  const { t } = useTranslation();
+  const { step } = route.params;
+  return (
+    <StepForm
+      step={step}
+      header={<Header title={t(`helpers.${step}.name`)} onBack={() => navigation.goBack()} />}
+      submitLabel={t('common.save')}
+      onSaved={() => {
+        showToast.success(t('common.saved'));
+        navigation.popTo('HelperSettings');
+      }}
+    />
+  );
+}

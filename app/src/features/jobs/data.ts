@@ -1,18 +1,28 @@
 import * as api from '@oddjobs/core/api/jobs';
-import { getThread, listRequestMatches, passMatch, repostRequest } from '@oddjobs/core/api/matching';
+import { listRequestMatches, passMatch, repostRequest } from '@oddjobs/core/api/matching';
 import type { Answer, Input } from '@oddjobs/core/endpoint';
 import type { Point } from '@oddjobs/core/geo';
 import { useRead } from '../../api/use-read';
+import { useRefresh } from '../../api/use-refresh';
 import { useWrite, type Tools, type WriteOptions } from '../../api/use-write';
+import { useThread } from '../offers/data';
 
 export const useJob = (requestId: string | null) =>
   useRead(api.getJob, requestId ? { params: { requestId } } : null);
 
-/** Every match of a request for its customer, and their own for a helper. */
-export function useJobMatches({ id: requestId, role, matchId }: api.Job) {
-  const all = useRead(listRequestMatches, role === 'customer' ? { params: { requestId } } : null);
-  const own = useRead(getThread, role === 'helper' && matchId ? { params: { matchId } } : null);
-  return role === 'customer' ? all : { ...own, data: own.data && [own.data] };
+/** A job with its matches: all of them for its customer, and their own for a helper. */
+export function useJobWithMatches(requestId: string) {
+  const refresh = useRefresh();
+  const { data: job, error } = useJob(requestId);
+  const all = useRead(listRequestMatches, job?.role === 'customer' ? { params: { requestId } } : null);
+  const own = useThread(job?.role === 'helper' ? job.matchId : null);
+  // A booked job doesn't wait for them, so that its address opens offline.
+  const matches = all.data ?? (own.data && [own.data]) ?? (job?.booking ? [] : undefined);
+  return {
+    data: job && matches && { job, matches },
+    error: error ?? all.error ?? own.error,
+    refresh: () => refresh.request(requestId),
+  };
 }
 
 type JobCall<Arguments extends unknown[]> = (

@@ -2,6 +2,8 @@ import type { Booking, Job } from '@oddjobs/core/api/jobs';
 import type { Match } from '@oddjobs/core/api/matching';
 import { can, otherRole, type Action, type Actor, type Role, type Status } from '@oddjobs/core/job-flow';
 import type { jobs } from '@oddjobs/core/texts/en/jobs';
+import { awaitsReview } from './afterwards';
+import { hasActiveOffer } from './comparison';
 
 type Situation = keyof typeof jobs.next;
 
@@ -28,21 +30,17 @@ export interface NextStep {
   action: MainAction | null;
 }
 
-const hasActiveOffer = ({ offer }: Match) => offer?.state === 'Active';
-
 const isDisputed = (booking: Booking | null) => booking?.dispute?.closedAt === null;
 
-/** A helper who has deleted their account has no name, and no use for a review. */
-const awaitsReview = (booking: Booking | null) => !booking?.review && booking?.helper.name !== '';
-
 /** Of the actions that the flow allows this role now, the first that has something to do. */
-function mainActionOf({ role, status, booking, title }: Job, matches: Match[]) {
+function mainActionOf(job: Job, matches: Match[]) {
+  const { role, status, booking, title } = job;
   const isDue: Partial<Record<MainAction, boolean>> = {
     book: matches.some(hasActiveOffer),
     offer: !matches.some(hasActiveOffer),
     reschedule: booking?.proposal?.by === otherRole(role),
     reportWorkDone: !booking?.workDoneAt,
-    review: awaitsReview(booking),
+    review: awaitsReview(job),
     // A request that was taken down has no title, and nothing to post again.
     bookAgain: title !== '',
     repost: title !== '',
@@ -62,10 +60,8 @@ function helpersBid(offer: Match['offer'] | undefined): [Situation, Role] {
   return offer.counterPaise === null ? ['offered', 'customer'] : ['countered', 'helper'];
 }
 
-function situationOf(
-  { role, status, booking, timeline }: Job,
-  matches: Match[],
-): [Situation, NextStep['turn']] {
+function situationOf(job: Job, matches: Match[]): [Situation, NextStep['turn']] {
+  const { role, status, booking, timeline } = job;
   const byRole = (situations: Record<Role, Situation>) => situations[role];
   if (isDisputed(booking)) return ['disputed', 'operator'];
 
@@ -82,7 +78,7 @@ function situationOf(
         ? [byRole({ customer: 'checkWork', helper: 'awaitingCompletion' }), 'customer']
         : [byRole({ customer: 'beingDone', helper: 'working' }), 'helper'];
     case 'Completed':
-      return [byRole({ customer: awaitsReview(booking) ? 'toReview' : 'finished', helper: 'earned' }), null];
+      return [byRole({ customer: awaitsReview(job) ? 'toReview' : 'finished', helper: 'earned' }), null];
     case 'Cancelled': {
       const by = timeline.find((event) => event.status === 'Cancelled')?.by;
       if (by === role) return ['cancelledByYou', null];

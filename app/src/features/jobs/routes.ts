@@ -1,4 +1,7 @@
 import type { Screens } from '../../navigation/routes';
+import { CorrectPinScreen } from './correct-pin-screen';
+import { DisputeScreen } from './dispute-screen';
+import { JobScreen } from './job-screen';
 
 declare module '../../navigation/routes' {
   interface RouteParams {
@@ -9,4 +12,8 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const jobsScreens: Screens = {};
+export const jobsScreens: Screens = {
+  Job: { component: JobScreen },
+  CorrectPin: { component: CorrectPinScreen },
+  Dispute: { component: DisputeScreen },
+};

@@ -1,9 +1,10 @@
 import type { Screens } from '../../navigation/routes';
+import { ReviewScreen } from './review-screen';
 
 declare module '../../navigation/routes' {
   interface RouteParams {
-    Review: { requestId: string };
+    Review: { requestId: string; tipOnly?: boolean };
   }
 }
 
-export const reviewsScreens: Screens = {};
+export const reviewsScreens: Screens = { Review: { component: ReviewScreen } };

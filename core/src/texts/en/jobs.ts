@@ -74,8 +74,8 @@ export const jobs = {
     repost: 'Post again',
   },
   footer: {
-    onlyOffer: '{{name}}, {{total}} in all',
-    lowestOffer: 'Lowest offer: {{name}}, {{total}} in all',
+    offer: '{{name}}, {{total}} in all',
+    viewLowest: 'View lowest offer',
     pays: "This pays {{amount}} to {{name}} and can't be undone",
     notStarted: 'You can complete once the work has started',
   },
@@ -114,12 +114,10 @@ export const jobs = {
   roles: { customer: 'Customer', helper: 'Your helper' },
   offers: {
     title: 'Offers',
-    waiting: 'No offer yet',
+    waiting: 'Helpers who may offer',
     others: 'Other offers',
     yours: 'Your offer',
-    total: '{{total}} with the fee',
-    countered: 'You suggested {{amount}}',
-    decline: 'Decline',
+    lowest: 'Lowest price',
   },
   about: {
     title: 'The job',
@@ -129,14 +127,13 @@ export const jobs = {
   },
   place: {
     title: 'Where',
-    map: 'Map of the job',
-    approximate: 'Only the booked helper sees the exact address',
     fromHome: '{{distance}} from your home area',
     directions: 'Directions',
   },
   pin: {
     title: 'Correct the pin',
     hint: `Move the pin by up to ${limits.pinCorrectionMetres / 1000} km, or mend the address.`,
+    address: 'Flat, building and landmark',
     saved: 'The address is corrected',
   },
   arrival: {
@@ -155,8 +152,6 @@ export const jobs = {
     send: 'Send proposal',
     waiting: 'You proposed {{when}}. {{name}} has not answered yet',
     decline: 'Decline',
-    accepted: 'The new time is agreed',
-    declined: 'You declined the new time',
   },
   doorCode: {
     title: 'Door code',
@@ -195,6 +190,7 @@ export const jobs = {
     free: 'It costs nothing. Its offers and chats will close.',
     customer: 'All of your {{total}}, fee included, goes back the way you paid. We will tell {{name}}.',
     helper: '{{name}} gets a full refund, and you will not be paid for this job.',
+    confirm: 'Yes, cancel',
     keep: 'Keep it',
   },
   pass: {

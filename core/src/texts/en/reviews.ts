@@ -9,7 +9,7 @@ export const reviews = {
     report: 'Report the review by {{name}}',
   },
   title: 'Review & tip',
-  paid: '{{amount}} was released to {{name}}',
+  paid: 'Released {{amount}}',
   stars: 'How did {{name}} do?',
   verdicts: { poor: 'Poor', fair: 'Not great', okay: 'Okay', good: 'Good', excellent: 'Excellent' },
   comment: 'Comment',
@@ -18,7 +18,6 @@ export const reviews = {
   submit: 'Submit review',
   save: 'Save review',
   thanks: 'Thank you for your review',
-  nothingLeft: { title: 'Nothing to add', message: 'This job takes no review or tip now.' },
   tip: {
     label: 'Add a tip',
     hint: 'All of it goes to {{name}}',
@@ -31,11 +30,5 @@ export const reviews = {
     send: 'Send tip',
     sent: 'Your {{amount}} tip is with {{name}}',
     unpaid: "Your review is saved. The tip isn't paid yet",
-  },
-  discard: {
-    title: 'Leave without saving?',
-    message: 'What you wrote will be lost. You can review later from the job.',
-    confirm: 'Leave',
-    keep: 'Keep writing',
   },
 } as const;

@@ -60,8 +60,8 @@ export const jobs: Translation<typeof english> = {
     repost: 'फिर से डालें',
   },
   footer: {
-    onlyOffer: '{{name}}, कुल {{total}}',
-    lowestOffer: 'सबसे कम ऑफ़र: {{name}}, कुल {{total}}',
+    offer: '{{name}}, कुल {{total}}',
+    viewLowest: 'सबसे कम ऑफ़र देखें',
     pays: 'इससे {{name}} को {{amount}} मिलेंगे, जो वापस नहीं होंगे',
     notStarted: 'काम शुरू होने के बाद इसे दबा सकेंगे',
   },
@@ -100,12 +100,10 @@ export const jobs: Translation<typeof english> = {
   roles: { customer: 'ग्राहक', helper: 'आपके मददगार' },
   offers: {
     title: 'ऑफ़र',
-    waiting: 'अभी ऑफ़र नहीं दिया',
+    waiting: 'ये मददगार ऑफ़र दे सकते हैं',
     others: 'दूसरे ऑफ़र',
     yours: 'आपका ऑफ़र',
-    total: 'शुल्क के साथ {{total}}',
-    countered: 'आपने {{amount}} सुझाए',
-    decline: 'मना करें',
+    lowest: 'सबसे कम दाम',
   },
   about: {
     title: 'काम',
@@ -115,14 +113,13 @@ export const jobs: Translation<typeof english> = {
   },
   place: {
     title: 'जगह',
-    map: 'काम की जगह का नक्शा',
-    approximate: 'पूरा पता सिर्फ़ बुक हुए मददगार को दिखता है',
     fromHome: 'आपके इलाके से {{distance}}',
     directions: 'रास्ता देखें',
   },
   pin: {
     title: 'पिन ठीक करें',
     hint: `पिन को ${limits.pinCorrectionMetres / 1000} किमी तक खिसकाएँ, या पता सुधारें।`,
+    address: 'फ़्लैट, बिल्डिंग और लैंडमार्क',
     saved: 'पता ठीक हो गया',
   },
   arrival: {
@@ -141,8 +138,6 @@ export const jobs: Translation<typeof english> = {
     send: 'सुझाव भेजें',
     waiting: 'आपने {{when}} का समय सुझाया। {{name}} का जवाब अभी नहीं आया',
     decline: 'मना करें',
-    accepted: 'नया समय तय हो गया',
-    declined: 'आपने नया समय नहीं माना',
   },
   doorCode: {
     title: 'डोर कोड',
@@ -181,6 +176,7 @@ export const jobs: Translation<typeof english> = {
     free: 'इसका कोई पैसा नहीं लगेगा। इसके ऑफ़र और चैट बंद हो जाएँगे।',
     customer: 'शुल्क समेत आपके पूरे {{total}} वहीं लौटेंगे जहाँ से आपने दिए थे। {{name}} को हम बता देंगे।',
     helper: '{{name}} को पूरे पैसे लौटेंगे और आपको इस काम के पैसे नहीं मिलेंगे।',
+    confirm: 'हाँ, रद्द करें',
     keep: 'रहने दें',
   },
   pass: {

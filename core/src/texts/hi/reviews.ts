@@ -12,7 +12,7 @@ export const reviews: Translation<typeof english> = {
     report: '{{name}} के रिव्यू की शिकायत करें',
   },
   title: 'रिव्यू और टिप',
-  paid: '{{name}} को {{amount}} दे दिए गए',
+  paid: '{{amount}} दे दिए गए',
   stars: '{{name}} का काम कैसा रहा?',
   verdicts: { poor: 'खराब', fair: 'खास नहीं', okay: 'ठीक-ठाक', good: 'अच्छा', excellent: 'बहुत बढ़िया' },
   comment: 'आपकी राय',
@@ -21,7 +21,6 @@ export const reviews: Translation<typeof english> = {
   submit: 'रिव्यू भेजें',
   save: 'रिव्यू सेव करें',
   thanks: 'रिव्यू के लिए धन्यवाद',
-  nothingLeft: { title: 'कुछ बाकी नहीं', message: 'इस काम पर अभी रिव्यू या टिप नहीं दी जा सकती।' },
   tip: {
     label: 'टिप दें',
     hint: 'पूरी टिप {{name}} को मिलेगी',
@@ -34,11 +33,5 @@ export const reviews: Translation<typeof english> = {
     send: 'टिप भेजें',
     sent: 'आपकी {{amount}} की टिप {{name}} को मिल गई',
     unpaid: 'आपका रिव्यू सेव हो गया है। टिप का भुगतान अभी नहीं हुआ',
-  },
-  discard: {
-    title: 'बिना सेव किए जाएँ?',
-    message: 'आपका लिखा हुआ मिट जाएगा। आप बाद में काम के पेज से रिव्यू लिख सकते हैं।',
-    confirm: 'छोड़कर जाएँ',
-    keep: 'लिखते रहें',
   },
 };

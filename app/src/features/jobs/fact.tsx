@@ -1,0 +1,17 @@
+import { View } from 'react-native';
+import { Icon, type IconGlyph } from '../../ui/icon';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+
+export function Fact({ icon, children }: { icon: IconGlyph; children: string }) {
+  return (
+    <Row align="flex-start">
+      <View style={{ paddingTop: 3 }}>
+        <Icon icon={icon} size={16} tone="inkSoft" />
+      </View>
+      <Text variant="small" tone="inkSoft">
+        {children}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,56 @@
+import type { Person } from '@oddjobs/core/api/accounts';
+import type { Booking, Job } from '@oddjobs/core/api/jobs';
+import { otherRole } from '@oddjobs/core/job-flow';
+import Phone from 'lucide-react-native/icons/phone';
+import { useTranslation } from 'react-i18next';
+import { usePhotoSource } from '../../api/use-photo-source';
+import { useAppNavigation } from '../../navigation/routes';
+import { Avatar } from '../../ui/avatar';
+import { Button } from '../../ui/button';
+import { Row } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+import { HelperCard } from '../helpers/helper-card';
+import { ChatButton } from './chat-button';
+import { usePhoneApps } from './use-phone-apps';
+
+function CustomerRow({ customer: { name, photoUrl } }: { customer: Person }) {
+  const { t } = useTranslation();
+  const face = usePhotoSource(photoUrl, 'thumbnail');
+  return (
+    <ListRow title={name || t('common.formerNeighbour')} leading={<Avatar name={name} source={face} />} />
+  );
+}
+
+interface PersonSectionProps {
+  job: Job;
+  booking: Booking;
+  unreadCount?: number;
+}
+
+/** The other half of the booked pair. */
+export function PersonSection({ job, booking: { helper, phone }, unreadCount = 0 }: PersonSectionProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { dial } = usePhoneApps();
+  return (
+    <Section title={t(`jobs.roles.${otherRole(job.role)}`)} gap="none">
+      {job.role === 'customer' ? (
+        <HelperCard
+          helper={helper}
+          onPress={
+            helper.name ? () => navigation.navigate('HelperProfile', { helperId: helper.id }) : undefined
+          }
+        />
+      ) : (
+        <CustomerRow customer={job.customer} />
+      )}
+      <Row wrap>
+        {job.matchId !== null && <ChatButton match={{ id: job.matchId, unreadCount }} />}
+        {phone !== null && (
+          <Button grow variant="secondary" icon={Phone} label={t('jobs.call')} onPress={() => dial(phone)} />
+        )}
+      </Row>
+    </Section>
+  );
+}

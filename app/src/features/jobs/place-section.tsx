@@ -1,0 +1,52 @@
+import type { Job } from '@oddjobs/core/api/jobs';
+import { can } from '@oddjobs/core/job-flow';
+import House from 'lucide-react-native/icons/house';
+import MapPinPen from 'lucide-react-native/icons/map-pin-pen';
+import Navigation from 'lucide-react-native/icons/navigation';
+import { metresBetween } from '@oddjobs/core/geo';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../navigation/routes';
+import { Button } from '../../ui/button';
+import { useFormat } from '../../ui/format';
+import { Section } from '../../ui/section';
+import { useHelperSettings } from '../helpers/data';
+import { PlaceMap } from '../places/place-map';
+import { Fact } from './fact';
+import { usePhoneApps } from './use-phone-apps';
+
+function DistanceFromHome({ job }: { job: Job }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { homeLat: lat, homeLng: lng } = useHelperSettings().data ?? {};
+  if (!lat || !lng) return null;
+  const distance = format.distance(metresBetween({ lat, lng }, job) / 1000);
+  return <Fact icon={House}>{t('jobs.place.fromHome', { distance })}</Fact>;
+}
+
+export function PlaceSection({ job }: { job: Job }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { showDirections } = usePhoneApps();
+  return (
+    <Section title={t('jobs.place.title')}>
+      {job.role === 'helper' && <DistanceFromHome job={job} />}
+      <PlaceMap place={job} />
+      {job.role === 'helper' && job.addressText !== null && (
+        <Button
+          variant="secondary"
+          icon={Navigation}
+          label={t('jobs.place.directions')}
+          onPress={() => showDirections(job)}
+        />
+      )}
+      {can(job.role, 'correctPin', job.status) && (
+        <Button
+          variant="secondary"
+          icon={MapPinPen}
+          label={t('jobs.pin.title')}
+          onPress={() => navigation.navigate('CorrectPin', { requestId: job.id })}
+        />
+      )}
+    </Section>
+  );
+}

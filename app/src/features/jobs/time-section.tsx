@@ -1,0 +1,73 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { Booking, Job } from '@oddjobs/core/api/jobs';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import { showOnForm } from '../../api/use-write';
+import { useDevice } from '../../device/device';
+import { Button } from '../../ui/button';
+import { FormField } from '../../ui/field';
+import { Notice } from '../../ui/notice';
+import { Section } from '../../ui/section';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { DayAndTimeInput } from '../offers/start-time-input';
+import { plannedTime, suggestedTime } from '../offers/terms';
+import { useProposeTime } from './data';
+import { useOtherName } from './other-person';
+import { useWhen } from './use-when';
+
+function ProposeTimeSheet({ job, title, onClose }: { job: Job; title: string; onClose: () => void }) {
+  const { t } = useTranslation();
+  const { now } = useDevice();
+  const name = useOtherName(job);
+  const form = useForm({
+    resolver: zodResolver(z.object({ startsAt: plannedTime(now) })),
+    defaultValues: { startsAt: suggestedTime(job.booking?.scheduledAt ?? null, now()) },
+  });
+  const propose = useProposeTime(job.id, { onDone: onClose, onError: showOnForm(form) });
+  const submit = form.handleSubmit(({ startsAt }) => propose.run(startsAt));
+  return (
+    <Sheet
+      visible
+      title={title}
+      onClose={onClose}
+      footer={<Button label={t('jobs.time.send')} {...propose.state} onPress={submit} />}
+    >
+      <FormField
+        control={form.control}
+        name="startsAt"
+        label={t('jobs.time.field')}
+        hint={t('jobs.time.hint', { name })}
+      >
+        {(input) => <DayAndTimeInput {...input} />}
+      </FormField>
+    </Sheet>
+  );
+}
+
+/** For a job whose time can still change. */
+export function TimeSection({ job, booking: { proposal, scheduledAt } }: { job: Job; booking: Booking }) {
+  const { t } = useTranslation();
+  const when = useWhen();
+  const name = useOtherName(job);
+  const [proposing, setProposing] = useState(false);
+  const label = t(scheduledAt || proposal ? 'jobs.time.proposeAnother' : 'jobs.time.propose');
+  return (
+    <Section title={t('jobs.time.title')}>
+      <Text>{when.agreed(job) ?? t('jobs.time.none')}</Text>
+      {proposal?.by === job.role && (
+        <Notice
+          announce
+          icon={Hourglass}
+          message={t('jobs.time.waiting', { name, when: when.at(proposal.startsAt) })}
+        />
+      )}
+      <Button variant="secondary" icon={CalendarClock} label={label} onPress={() => setProposing(true)} />
+      {proposing && <ProposeTimeSheet job={job} title={label} onClose={() => setProposing(false)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,7 @@
+/** Opens the app on a request's screen, as a tap on its push notification does. */
+export async function openJob(openApp, user, requestId, options) {
+  const page = await openApp(user, options);
+  await page.getByRole('tablist').waitFor();
+  await page.evaluate((detail) => dispatchEvent(new CustomEvent('push-tap', { detail })), requestId);
+  return page;
+}

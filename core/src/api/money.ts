@@ -3,7 +3,7 @@ import { endpoint } from '../endpoint';
 import { transferReference } from '../fields/bank';
 import { categoryId, id, instant, key } from '../fields/common';
 import { pageOf, pageQuery } from '../fields/page';
-import { orderParams, payment } from './payments';
+import { order, orderParams, payment } from './payments';
 import { requestParams } from './requests';
 
 const transferClaim = z.object({
@@ -39,6 +39,17 @@ export const claimTransfer = endpoint({
   params: orderParams,
   body: z.object({ key, reference: transferReference }),
   response: transferClaim,
+});
+
+export const getOpenTransfer = endpoint({
+  method: 'GET',
+  path: '/requests/:requestId/transfer',
+  summary:
+    "The customer's transfer for an unpaid order that is being checked, or was rejected and can be put right",
+  params: requestParams,
+  response: z.object({
+    transfer: z.object({ order, offerId: id.nullable(), claim: transferClaim }).nullable(),
+  }),
 });
 
 export const getReceipt = endpoint({

@@ -26,7 +26,7 @@ export const payment = z.object({
 export type Payment = z.input<typeof payment>;
 
 /** Something for the customer to pay: an offer with its fee, or a tip. */
-const order = z.object({
+export const order = z.object({
   id,
   requestId: id,
   kind: z.enum(['booking', 'tip']),

@@ -22,7 +22,7 @@ const link = linkFields
     payments: z.array(z.object({ payment_id: z.string(), status: z.string() })).nullish(),
   })
   .transform((link) => {
-    const payment = link.payments?.find(({ status }) => status === 'captured');
+    const payment = link.payments?.find(({ status }) => status === 'captured' || status === 'refunded');
     return {
       id: link.id,
       url: link.short_url,

@@ -5,6 +5,7 @@ import { assignOrders, bouncePayout, resolvePayout, startPayouts, type Payout } 
 import type { Database } from '../../platform/database/database';
 import { pagedQuery } from '../../platform/database/page';
 import { lockDue, withMaskedDestination } from './due';
+import { overdueRefunds } from './stuck-refunds';
 import { total } from './sums';
 import { tellPayee } from './tell';
 
@@ -69,17 +70,18 @@ export async function readBatch({ db, cipher }: Pick<Context, 'db' | 'cipher'>, 
   return { ...batch, rows: rows.map(withMaskedDestination(cipher)) };
 }
 
-/** Admits only a batch's rows: how a refund through the provider ended is for the provider to say. */
+/** How a refund through the provider ended is for the provider to say, until that is overdue. */
 async function markRow(tx: Tx, payoutId: string, change: () => Promise<Payout | undefined>) {
-  const row = await tx.db
+  const markable = await tx.db
     .selectFrom('payouts')
-    .select('batchId')
+    .select('id')
     .where('id', '=', payoutId)
+    .where((eb) => eb('batchId', 'is not', null).or('id', 'in', overdueRefunds(tx).select('id')))
     .executeTakeFirst();
-  const batchId = row?.batchId ?? refuse('notFound');
+  if (!markable) refuse('notFound');
   const payout = (await change()) ?? refuse('wrongState');
   await tellPayee(tx, payout);
-  return { batchId, userId: payout.userId, requestId: payout.requestId, amountPaise: payout.amountPaise };
+  return { userId: payout.userId, requestId: payout.requestId, amountPaise: payout.amountPaise };
 }
 
 export const markPaid = (tx: Tx, payoutId: string, reference: string, note?: string) =>

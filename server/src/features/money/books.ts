@@ -14,7 +14,7 @@ const selectTotals = (db: Database) =>
       into('owed', 'release').as('releasedPaise'),
       into('refundable', 'return', 'release', 'refund').as('refundedPaise'),
       into('fees', 'release').as('feesPaise'),
-      into('outside', 'paid').as('paidOutPaise'),
+      into('outside', 'paid', 'bounced').as('paidOutPaise'),
     ];
   });
 

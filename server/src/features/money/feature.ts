@@ -3,6 +3,7 @@ import type { Feature } from '../../context';
 import { listJobEarnings, readEarnings } from './earnings';
 import { bankDetailErasures } from './erasure';
 import { sendOnlineRefunds } from './online-refunds';
+import { findOpenTransfer } from './open-transfer';
 import { followPaymentLinks } from './payment-links';
 import { readReceipt } from './receipt';
 import { claimTransfer, readWaysToPay } from './ways-to-pay';
@@ -15,6 +16,9 @@ export const money: Feature = {
     route(api.claimTransfer, ({ userId, params, body }) =>
       claimTransfer(context, userId, params.orderId, body),
     );
+    route(api.getOpenTransfer, async ({ userId, params }) => ({
+      transfer: await findOpenTransfer(context, userId, params.requestId),
+    }));
     route(api.getReceipt, ({ userId, params }) => readReceipt(db, userId, params.requestId));
     route(api.getEarnings, ({ userId }) => readEarnings(context, userId));
     route(api.listJobEarnings, ({ userId, query }) => listJobEarnings(db, { helperId: userId }, query));

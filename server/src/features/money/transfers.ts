@@ -1,41 +1,9 @@
 import { refuse, refuseField } from '@oddjobs/core/errors';
 import type { BankDetails } from '@oddjobs/core/fields/bank';
-import type { Context, Tx } from '../../context';
+import type { Tx } from '../../context';
 import { findOrder } from '../../payments/orders';
 import { receiveMoney } from '../jobs/receive-money';
 import { tell } from './tell';
-import { transferRemark } from './ways-to-pay';
-
-/** Oldest first. `rivals` counts other orders that claim the same reference: the remark tells them apart. */
-export async function listClaimsToCheck({ db }: Pick<Context, 'db'>, limit = 100) {
-  const claims = await db
-    .with('waiting', (db) =>
-      db
-        .selectFrom('transferClaims')
-        .select(['id', 'orderId', 'reference', 'createdAt'])
-        .select((eb) => [
-          eb.fn.countAll<number>().over().as('count'),
-          eb(
-            eb.fn.countAll<number>().over((all) => all.partitionBy('reference')),
-            '-',
-            1,
-          ).as('rivals'),
-        ])
-        .where('state', '=', 'Checking')
-        .orderBy('createdAt')
-        .limit(limit),
-    )
-    .selectFrom('waiting')
-    .innerJoin('orders', 'orders.id', 'orderId')
-    .innerJoin('requests', 'requests.id', 'requestId')
-    .innerJoin('users', 'users.id', 'orders.customerId')
-    .selectAll('waiting')
-    .select(['requestId', 'title', 'kind', 'totalPaise', 'orders.customerId', 'name as customerName'])
-    .orderBy('waiting.createdAt')
-    .execute();
-  const rows = claims.map((claim) => ({ ...claim, remark: transferRemark(claim.orderId) }));
-  return { count: claims[0]?.count ?? 0, rows };
-}
 
 /** The customer is told, and can give another reference or the same one again. */
 export async function rejectClaim(tx: Tx, claimId: string, note?: string) {
@@ -80,18 +48,4 @@ export async function recordStatementLine(
   }
   const { customerId, requestId } = await findOrder(tx.db, orderId);
   return { outcome, reference, customerId, requestId };
-}
-
-export async function recordTransfer(
-  tx: Tx,
-  claimId: string,
-  { amountPaise, payer }: Omit<StatementLine, 'reference'>,
-) {
-  const claim = await tx.db
-    .selectFrom('transferClaims')
-    .select(['orderId', 'reference'])
-    .where((eb) => eb.and({ id: claimId, state: 'Checking' }))
-    .executeTakeFirst();
-  if (!claim) refuse('wrongState');
-  return recordStatementLine(tx, claim.orderId, { reference: claim.reference, amountPaise, payer });
 }

@@ -34,7 +34,8 @@ const claimsOf = (db: Database, orderId: string) =>
 
 export async function readWaysToPay({ db, gateway }: Context, customerId: string, orderId: string) {
   const order = await findOwnOrder(db, customerId, orderId);
-  const [claim = null] = await claimsOf(db, orderId);
+  const claims = await claimsOf(db, orderId);
+  const claim = claims.find(({ state }) => state === 'Checking') ?? claims[0] ?? null;
   const transfer = gateway.transferAccount ? transferDetails(gateway.transferAccount, order) : null;
   return { online: gateway.takesOnlinePayments, transfer, claim };
 }

@@ -1,4 +1,4 @@
-import { addAbortListener } from 'node:events';
+import { addAbortListener, once } from 'node:events';
 import { Logger as WorkerLogger, run, runMigrations, type Job, type TaskList } from 'graphile-worker';
 import { sql } from 'kysely';
 import type { Logger } from 'pino';
@@ -38,8 +38,12 @@ export const startWorker = (settings: DatabaseSettings, taskList: TaskList, log:
         // With these, failing to record a task's end stops the runner. Without them it ends the process.
         preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
       });
-      const listener = addAbortListener(stopping, () => void runner.stop().catch(() => undefined));
-      await runner.promise.finally(() => listener[Symbol.dispose]());
+      const stop = () => void runner.stop().catch(() => undefined);
+      const listener = addAbortListener(stopping, stop);
+      // After several such failures its promise never settles.
+      await Promise.race([runner.promise, once(runner.events, 'pool:fatalError')]);
+      listener[Symbol.dispose]();
+      stop();
     } finally {
       await pgPool.end();
     }

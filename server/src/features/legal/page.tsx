@@ -19,14 +19,14 @@ const Masthead = ({ page, language }: Props) => (
     <span class="brand">Odd Jobs</span>
     <nav>
       {legalPages.map((other) => (
-        <a href={linkTo(other, language)} aria-current={other === page ? 'page' : undefined}>
+        <a href={linkTo(other, language)} aria-current={other === page && 'page'}>
           {textsIn(language)(`legal.${other}.title`)}
         </a>
       ))}
       {languages
         .filter((other) => other !== language)
         .map((other) => (
-          <a href={linkTo(page, other)} lang={other} hreflang={other}>
+          <a href={linkTo(page, other)} lang={other} hreflang={other} aria-current={false}>
             {languageNames[other]}
           </a>
         ))}
@@ -51,22 +51,24 @@ function Page(props: Props) {
         <main class="narrow">
           <h1>{title}</h1>
           {sections.map(({ heading, paragraphs }) => (
-            <>
+            <section>
               <h2>{heading}</h2>
               {paragraphs.map((paragraph) => (
                 <p>{paragraph}</p>
               ))}
-            </>
+            </section>
           ))}
-          <h2>{t('legal.operator.heading')}</h2>
-          <dl>
-            {wordOperatorContact(t, props.operatorContact).map(({ label, value, url }) => (
-              <>
-                <dt>{label}</dt>
-                <dd>{url ? <a href={url}>{value}</a> : value}</dd>
-              </>
-            ))}
-          </dl>
+          <section>
+            <h2>{t('legal.operator.heading')}</h2>
+            <dl class="facts">
+              {wordOperatorContact(t, props.operatorContact).map(({ label, value, url }) => (
+                <div>
+                  <dt>{label}</dt>
+                  <dd>{url ? <a href={url}>{value}</a> : value}</dd>
+                </div>
+              ))}
+            </dl>
+          </section>
         </main>
       </body>
     </html>

@@ -65,7 +65,7 @@ export async function createHttpServer(settings: HttpSettings, log: FastifyBaseL
     // A broken or oversized frame is the caller's fault, and no error of ours to log.
     errorHandler: (_error, socket) => socket.terminate(),
     preClose() {
-      for (const socket of this.websocketServer.clients) socket.close(RESTARTING);
+      for (const socket of http.websocketServer.clients) socket.close(RESTARTING);
     },
   });
   await serveOpenApi(http);

@@ -1,4 +1,5 @@
 import type { Screens } from '../../navigation/routes';
+import { TutorialScreen } from './tutorial-screen';
 
 declare module '../../navigation/routes' {
   interface RouteParams {
@@ -6,4 +7,6 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const tutorialScreens: Screens = {};
+export const tutorialScreens: Screens = {
+  Tutorial: { component: TutorialScreen, options: { gestureEnabled: false } },
+};

@@ -1,0 +1,44 @@
+import type { OperatorContact } from '@oddjobs/core/api/legal';
+import { wordLegalPage, wordOperatorContact } from '@oddjobs/core/texts/word-legal-page';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../device/device';
+import type { ScreenProps } from '../../navigation/routes';
+import { Header } from '../../ui/header';
+import { ListRow } from '../../ui/list-row';
+import { Loaded } from '../../ui/loaded';
+import { Screen } from '../../ui/screen';
+import { Divided, Section } from '../../ui/section';
+import { Skeleton } from '../../ui/skeleton';
+import { showToast } from '../../ui/toast';
+import { useOperatorContact } from './data';
+import { LegalSection } from './legal-section';
+
+function ContactRows({ contact }: { contact: OperatorContact }) {
+  const { t } = useTranslation();
+  const { openUrl } = useDevice();
+  const opening = (url: string) => () => openUrl(url).catch(() => showToast.error(t('profile.noAppForThis')));
+  return (
+    <Divided>
+      {wordOperatorContact(t, contact).map(({ label, value, url }) => (
+        <ListRow key={label} title={value} subtitle={label} onPress={url ? opening(url) : undefined} />
+      ))}
+    </Divided>
+  );
+}
+
+export function LegalScreen({ navigation, route }: ScreenProps<'Legal'>) {
+  const { t } = useTranslation();
+  const { title, sections } = wordLegalPage(t, route.params.page);
+  return (
+    <Screen header={<Header title={title} onBack={() => navigation.goBack()} />}>
+      {sections.map((section) => (
+        <LegalSection key={section.heading} {...section} />
+      ))}
+      <Section title={t('legal.operator.heading')} gap="none">
+        <Loaded query={useOperatorContact()} skeleton={<Skeleton rows={2} />}>
+          {(contact) => <ContactRows contact={contact} />}
+        </Loaded>
+      </Section>
+    </Screen>
+  );
+}

@@ -30,6 +30,11 @@ export interface DateTimeInputProps {
   onChange: (value: Date) => void;
 }
 
+export interface PushTap {
+  title: string | null;
+  requestId: string | null;
+}
+
 interface Upload {
   url: string;
   headers: Record<string, string>;
@@ -71,10 +76,13 @@ export interface Device {
   };
   /** Null in a build that is not set up for push. */
   push: {
-    /** Asks for permission if it must, and gives null if that is refused. */
-    getToken: (channelName: string) => Promise<string | null>;
+    /** Once it is `refused`, only the phone's settings can change it. */
+    permission: () => Promise<'granted' | 'askable' | 'refused'>;
+    askPermission: (channelName: string) => Promise<void>;
+    openSettings: () => Promise<void>;
+    getToken: (channelName: string) => Promise<string>;
     /** Also tells of the tap that started the app. */
-    watchTaps: (listener: (requestId: string | null) => void) => Unsubscribe;
+    watchTaps: (listener: (tap: PushTap) => void) => Unsubscribe;
   } | null;
   shareFile: (file: { name: string; mimeType: string; text: string }) => Promise<void>;
   shareText: (text: string) => Promise<void>;

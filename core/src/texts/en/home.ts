@@ -1,1 +1,46 @@
-export const home = {} as const;
+export const home = {
+  greeting: 'Namaste, {{name}}',
+  tagline: { customer: 'What needs doing today?', helper: 'Ready to lend a hand?' },
+  requestHelp: 'Request help',
+  sections: { live: 'Active jobs', customer: 'Your requests', helper: 'Requests for you' },
+  empty: {
+    firstTime: 'No jobs yet, request your first assist.',
+    quiet: 'Nothing on just now',
+    customer: 'Add a photo and your price, and we will find neighbours who can help.',
+    helper: "Neighbours' requests will show here as soon as they are posted.",
+  },
+  counterpart: { customer: 'With {{name}}', helper: 'For {{name}}' },
+  whatNext: '{{title}}. {{body}}',
+  held: '{{amount}} held',
+  unread_one: '{{count}} new message',
+  unread_other: '{{count}} new messages',
+  request: {
+    searching: 'Looking for helpers',
+    helpers_one: '{{count}} helper',
+    helpers_other: '{{count}} helpers',
+    noOffers: 'Waiting for offers',
+    offers_one: '{{count}} offer to review',
+    offers_other: '{{count}} offers to compare',
+  },
+  match: {
+    invited: 'Waiting for your offer',
+    offered: 'You offered {{amount}}',
+    countered: '{{name}} suggests {{amount}}',
+  },
+  nearbyHint: 'Neighbours who still need an offer',
+  paused: { message: "Your work is paused, so you won't get new requests.", resume: 'Resume' },
+  invitation: {
+    hint: 'Earn nearby. You keep your full price and every tip',
+    resume: 'Finish becoming a helper',
+    progress: '{{done}} of {{total}} steps done',
+  },
+  past: {
+    show: 'Which jobs to show',
+    roles: { customer: 'I asked', helper: 'I helped' },
+    empty: 'No past jobs yet',
+    emptyHint: {
+      customer: 'Requests that have ended stay here, with their receipts.',
+      helper: 'Jobs that you finish stay here, with what you earned.',
+    },
+  },
+} as const;

@@ -1,0 +1,74 @@
+import type { MyRequest } from '@oddjobs/core/api/requests';
+import { Image } from 'expo-image';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { usePhotoSource } from '../../api/use-photo-source';
+import { useAppNavigation } from '../../navigation/routes';
+import { Row } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { Money } from '../../ui/money';
+import { CategoryStamp } from '../../ui/stamp';
+import { Tag } from '../../ui/tag';
+import { radius } from '../../ui/theme';
+
+type Outline = Pick<MyRequest, 'title' | 'categoryId' | 'photoUrl'>;
+
+/** The category's stamp, until the job's photo has loaded over it. */
+function Thumbnail({ job: { categoryId, photoUrl } }: { job: Outline }) {
+  const source = usePhotoSource(photoUrl, 'thumbnail');
+  const [failed, setFailed] = useState(false);
+  return (
+    <View aria-hidden style={styles.thumbnail}>
+      <CategoryStamp category={categoryId} size={52} />
+      {source && !failed && (
+        <Image
+          source={source}
+          accessibilityLabel=""
+          onError={() => setFailed(true)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+interface JobRowProps {
+  requestId: string;
+  job: Outline;
+  /** Joined into one line. Those that are missing are left out. */
+  facts: (string | false | null | undefined)[];
+  paise?: number;
+  tags: ReactNode;
+  unreadMessages?: number;
+  children?: ReactNode;
+}
+
+/** A job in a list, which opens it. */
+export function JobRow({ requestId, job, facts, paise, tags, unreadMessages = 0, children }: JobRowProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <ListRow
+      title={job.title || t('common.removedRequest')}
+      subtitle={facts.filter(Boolean).join(' · ')}
+      leading={<Thumbnail job={job} />}
+      trailing={paise !== undefined && <Money paise={paise} />}
+      chevron={false}
+      onPress={() => navigation.navigate('Job', { requestId })}
+    >
+      {children}
+      <Row wrap gap="xs">
+        {tags}
+        {unreadMessages > 0 && (
+          <Tag tone="info" icon={MessageCircle} label={t('home.unread', { count: unreadMessages })} />
+        )}
+      </Row>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { alignSelf: 'flex-start', marginTop: 2, borderRadius: radius.control, overflow: 'hidden' },
+});

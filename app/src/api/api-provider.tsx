@@ -36,8 +36,9 @@ export function ApiProvider({ apiUrl, token, storedAnswers, children }: Props) {
     const isSignedIn = () => token !== null && session.getState().token === token;
     function onSessionEnded() {
       if (!isSignedIn()) return;
-      void session.getState().signOut();
-      showToast.error(i18n.t('errors.signInRequired'));
+      const { signOut, isLeaving } = session.getState();
+      void signOut();
+      if (!isLeaving) showToast.error(i18n.t('errors.signInRequired'));
     }
     return {
       api: connect({ apiUrl, token, photos: device.photos, onSessionEnded }),

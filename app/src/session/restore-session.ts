@@ -22,10 +22,11 @@ async function eraseUserData({ tokenStore, storage, photos }: Device) {
 const createSession = (device: Device) =>
   createStore<Session>()(
     persist(
-      (set): Session => ({
+      (set, get): Session => ({
         ...signedOut,
         chosenLanguage: null,
         hasSignedIn: false,
+        isLeaving: false,
         async signIn({ token, user }, options) {
           await device.tokenStore.write(token);
           set({
@@ -39,6 +40,13 @@ const createSession = (device: Device) =>
         async signOut() {
           set(signedOut);
           await eraseUserData(device);
+        },
+        async leave(endOnServer) {
+          const { token } = get();
+          set({ isLeaving: true });
+          await endOnServer().finally(() => set({ isLeaving: false }));
+          // The socket may have brought the news first.
+          if (get().token === token) await get().signOut();
         },
         setRole: (role) => void set({ role }),
         chooseLanguage: (chosenLanguage) => void set({ chosenLanguage }),

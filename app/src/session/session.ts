@@ -15,9 +15,13 @@ export interface Session {
   hasSignedIn: boolean;
   /** The account was created since the app started. */
   isNewcomer: boolean;
+  /** The user has asked the server to end this session, so its end is no surprise. */
+  isLeaving: boolean;
   signIn: (answer: { token: string; user: User }, options?: { isNewcomer: boolean }) => Promise<void>;
   /** Forgets the user on this phone. It does not tell the server. */
   signOut: () => Promise<void>;
+  /** Signs out once the server has ended the session, and stays signed in if that fails. */
+  leave: (endOnServer: () => Promise<unknown>) => Promise<void>;
   setRole: (role: Role) => void;
   chooseLanguage: (language: Language) => void;
 }

@@ -46,11 +46,10 @@ export function useResetPassword(options: WriteOptions) {
   }, options);
 }
 
-/** Does not wait for the server: someone who hands their phone on must be able to sign out with no signal. */
+/** A write like any other: a phone that only looked signed out would go on getting the user's pushes. */
 export function useSignOut() {
-  const { call } = useApi();
-  const endSession = useSession((session) => session.signOut);
-  return () => Promise.allSettled([endSession(), call(signOut)]);
+  const leave = useSession((session) => session.leave);
+  return useWrite(({ call }) => leave(() => call(signOut)));
 }
 
 /** Keeps the account in the app's language, since the server words push and mail in that. */

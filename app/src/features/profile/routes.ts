@@ -1,4 +1,7 @@
 import type { Screens } from '../../navigation/routes';
+import { ChangePasswordScreen } from './change-password-screen';
+import { DeleteAccountScreen } from './delete-account-screen';
+import { EditDetailsScreen } from './edit-details-screen';
 
 declare module '../../navigation/routes' {
   interface RouteParams {
@@ -8,4 +11,8 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const profileScreens: Screens = {};
+export const profileScreens: Screens = {
+  EditDetails: { component: EditDetailsScreen },
+  ChangePassword: { component: ChangePasswordScreen },
+  DeleteAccount: { component: DeleteAccountScreen },
+};

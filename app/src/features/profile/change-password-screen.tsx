@@ -1,0 +1,59 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { changePassword } from '@oddjobs/core/api/accounts';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { showOnForm } from '../../api/use-write';
+import type { ScreenProps } from '../../navigation/routes';
+import { Button } from '../../ui/button';
+import { FooterNote } from '../../ui/footer-note';
+import { Header } from '../../ui/header';
+import { Screen } from '../../ui/screen';
+import { TextField } from '../../ui/text-field';
+import { showToast } from '../../ui/toast';
+import { useChangePassword } from './data';
+
+export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
+  const { t } = useTranslation();
+  const form = useForm({
+    resolver: zodResolver(changePassword.body),
+    defaultValues: { password: '', newPassword: '' },
+  });
+  const change = useChangePassword({
+    onDone() {
+      showToast.success(t('accounts.reset.done'));
+      navigation.popTo('Tabs');
+    },
+    onError: showOnForm(form),
+  });
+  const submit = form.handleSubmit((passwords) => change.run(passwords));
+  const footer = (
+    <>
+      <FooterNote>{t('profile.password.consequence')}</FooterNote>
+      <Button label={t('accounts.reset.setPassword')} {...change.state} onPress={submit} />
+    </>
+  );
+
+  return (
+    <Screen
+      gap="lg"
+      header={<Header title={t('profile.password.title')} onBack={() => navigation.goBack()} />}
+      footer={footer}
+    >
+      <TextField
+        control={form.control}
+        name="password"
+        kind="password"
+        label={t('profile.password.current')}
+        onNext={() => form.setFocus('newPassword')}
+      />
+      <TextField
+        control={form.control}
+        name="newPassword"
+        kind="newPassword"
+        label={t('accounts.fields.newPassword')}
+        hint={t('accounts.fields.passwordHint')}
+        onDone={submit}
+      />
+    </Screen>
+  );
+}

@@ -1,5 +1,6 @@
 import type { Message } from '@oddjobs/core/api/chat';
 import type { Thread } from '@oddjobs/core/api/matching';
+import { otherRole } from '@oddjobs/core/job-flow';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useCallback, useEffect, useRef, useState } from 'react';
@@ -72,6 +73,7 @@ export function MessageList({ thread, otherName, entries, messages }: MessageLis
   const earlier = (
     <Button variant="quiet" label={t('chat.earlier')} {...older.state} onPress={() => older.run()} />
   );
+  const bargaining = !thread.closed && thread.request.status === 'Open';
   const opening = (
     <Notice icon={ShieldCheck} title={t('chat.opening.title')} message={t(`chat.opening.${role}`)} />
   );
@@ -83,11 +85,12 @@ export function MessageList({ thread, otherName, entries, messages }: MessageLis
         inverted
         data={entries}
         renderItem={({ item }: { item: Entry }) => <View style={styles.entry}>{renderEntry(item)}</View>}
-        ListFooterComponent={hasOlder ? earlier : thread.closed ? undefined : opening}
+        ListFooterComponent={hasOlder ? earlier : bargaining ? opening : undefined}
         ListFooterComponentStyle={styles.top}
         onEndReached={() => hasOlder && !older.state.disabled && older.run()}
+        onEndReachedThreshold={1}
         onScroll={({ nativeEvent }) => setAtEnd(nativeEvent.contentOffset.y < NEAR_END)}
-        maintainVisibleContentPosition={atEnd ? undefined : { minIndexForVisible: 0 }}
+        maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_END }}
         initialNumToRender={15}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
@@ -104,7 +107,13 @@ export function MessageList({ thread, otherName, entries, messages }: MessageLis
           />
         </View>
       )}
-      {menu && <MessageMenu {...menu} onClose={() => setMenu({ ...menu, visible: false })} />}
+      {menu && (
+        <MessageMenu
+          {...menu}
+          other={thread[otherRole(role)]}
+          onClose={() => setMenu({ ...menu, visible: false })}
+        />
+      )}
     </>
   );
 }

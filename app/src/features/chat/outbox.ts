@@ -88,7 +88,10 @@ export function createOutbox({ api, storage, discardPhoto, onStored }: Parts) {
   return {
     store,
     flush,
-    remove,
+    giveUp: (outgoing: Outgoing) => {
+      remove(outgoing);
+      void drain(outgoing.matchId);
+    },
     send: async (outgoing: Outgoing) => {
       await restored;
       store.setState(({ queue }) => ({ queue: [...queue, outgoing] }));

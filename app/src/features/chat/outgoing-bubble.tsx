@@ -44,7 +44,7 @@ export function OutgoingBubble({ outgoing }: { outgoing: Outgoing }) {
             {online ? t(`errors.${failure.code}`) : t('chat.goesWhenOnline')}
           </Text>
           <Row wrap gap="none" justify="flex-end">
-            <Button variant="quiet" label={t('common.remove')} onPress={() => outbox.remove(outgoing)} />
+            <Button variant="quiet" label={t('common.remove')} onPress={() => outbox.giveUp(outgoing)} />
             {failure.code !== 'threadClosed' && (
               <Button
                 variant="quiet"

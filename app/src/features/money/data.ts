@@ -1,6 +1,7 @@
 import {
   claimTransfer,
   getEarnings,
+  getOpenTransfer,
   getReceipt,
   getWaysToPay,
   listJobEarnings,
@@ -21,6 +22,9 @@ export type Earnings = Answer<typeof getEarnings>;
 export type JobEarning = Answer<typeof listJobEarnings>['items'][number];
 
 export const useWaysToPay = (orderId: string) => useRead(getWaysToPay, { params: { orderId } });
+
+export const useOpenTransfer = (requestId: string | undefined) =>
+  useRead(getOpenTransfer, requestId ? { params: { requestId } } : null).data?.transfer;
 
 export const useReceipt = (requestId: string) => useRead(getReceipt, { params: { requestId } });
 

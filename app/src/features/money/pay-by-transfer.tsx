@@ -58,28 +58,33 @@ function WhileChecking({ onDone, ...transfer }: Required<ClaimProps>) {
   );
 }
 
-export function PayByTransfer({
-  order,
-  claim,
-  account,
-  onDone,
-}: Required<ClaimProps> & { account: TransferAccount }) {
+interface PayByTransferProps extends Required<ClaimProps> {
+  /** Null once the order can't be paid. Money that was already sent must still be found, to go back. */
+  account: TransferAccount | null;
+}
+
+function BeforeChecking({ order, claim, account }: PayByTransferProps) {
   const { t } = useTranslation();
   return (
     <>
-      {claim && <ClaimNotice order={order} claim={claim} />}
-      {claim?.state === 'Checking' ? (
-        <WhileChecking order={order} claim={claim} onDone={onDone} />
-      ) : (
-        <>
-          <Section title={t('money.transfer.sendMoney', { total: formatRupees(order.totalPaise) })}>
-            <TransferDetails account={account} />
-          </Section>
-          <Section title={t('money.transfer.tellUs')}>
-            <ReferenceForm order={order} claim={claim} />
-          </Section>
-        </>
+      {account && (
+        <Section title={t('money.transfer.sendMoney', { total: formatRupees(order.totalPaise) })}>
+          <TransferDetails account={account} />
+        </Section>
       )}
+      <Section title={t(account ? 'money.transfer.tellUs' : 'money.transfer.alreadySent')}>
+        <ReferenceForm order={order} claim={claim} />
+      </Section>
+    </>
+  );
+}
+
+export function PayByTransfer(props: PayByTransferProps) {
+  const { order, claim } = props;
+  return (
+    <>
+      {claim && <ClaimNotice order={order} claim={claim} />}
+      {claim?.state === 'Checking' ? <WhileChecking {...props} /> : <BeforeChecking {...props} />}
     </>
   );
 }

@@ -12,10 +12,12 @@ import { PayOnline } from './pay-online';
 
 interface PaymentProps {
   order: Order;
+  /** Its offer ended while the sheet was open. */
+  lapsed?: boolean;
   onClose: () => void;
 }
 
-function WaysToPay({ order, onClose }: PaymentProps) {
+function WaysToPay({ order, lapsed, onClose }: PaymentProps) {
   const { t } = useTranslation();
   const ways = useWaysToPay(order.id);
   const [choseTransfer, setChoseTransfer] = useState<boolean>();
@@ -33,6 +35,14 @@ function WaysToPay({ order, onClose }: PaymentProps) {
           );
         }
         const byTransfer = transfer && (!online || (choseTransfer ?? claim !== null));
+        if (lapsed) {
+          return (
+            <>
+              <Notice announce tone="warn" title={t('errors.offerGone')} message={t('money.sheet.lapsed')} />
+              {byTransfer && <PayByTransfer order={order} account={null} claim={claim} onDone={onClose} />}
+            </>
+          );
+        }
         return (
           <>
             {byTransfer ? (
@@ -55,7 +65,7 @@ function WaysToPay({ order, onClose }: PaymentProps) {
 }
 
 /** Takes the money for a booking or a tip. It is open for as long as it is rendered. */
-export function PaymentSheet({ order, onClose, onPaid }: PaymentProps & { onPaid: () => void }) {
+export function PaymentSheet({ order, lapsed, onClose, onPaid }: PaymentProps & { onPaid: () => void }) {
   const { t } = useTranslation();
   const paid = useIsPaid(order, onPaid);
   return (
@@ -63,7 +73,7 @@ export function PaymentSheet({ order, onClose, onPaid }: PaymentProps & { onPaid
       {paid ? (
         <Notice announce tone="good" message={t('money.sheet.paid')} />
       ) : (
-        <WaysToPay order={order} onClose={onClose} />
+        <WaysToPay order={order} lapsed={lapsed} onClose={onClose} />
       )}
     </Sheet>
   );

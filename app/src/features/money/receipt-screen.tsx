@@ -1,7 +1,6 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../device/device';
 import type { ScreenProps } from '../../navigation/routes';
 import { BorderStrip } from '../../ui/art/border-strip';
 import { MoneyHeldArt } from '../../ui/art/scenes';
@@ -18,6 +17,7 @@ import { Divided, Section } from '../../ui/section';
 import { EmptyState } from '../../ui/states';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
+import { usePhoneApps } from '../jobs/use-phone-apps';
 import { useReceipt, type Receipt } from './data';
 import { receiptText, wordReceipt } from './word-receipt';
 
@@ -66,7 +66,7 @@ function ReceiptDetails({ receipt }: { receipt: Receipt }) {
 
 export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>) {
   const { t } = useTranslation();
-  const { shareText } = useDevice();
+  const { share } = usePhoneApps();
   const format = useFormat();
   const query = useReceipt(route.params.requestId);
   const text = query.data?.received.length ? receiptText(t, wordReceipt(t, format, query.data)) : undefined;
@@ -79,7 +79,7 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>) {
             variant="secondary"
             icon={Share2}
             label={t('money.receipt.share')}
-            onPress={() => shareText(text)}
+            onPress={() => share(text)}
           />
         )
       }

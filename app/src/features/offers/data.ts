@@ -36,9 +36,13 @@ export const useCounterOffer = ({ offer, requestId }: OfferOnRequest, options: W
     await refresh.request(requestId);
   }, options);
 
-export const useAcceptOffer = (options: WriteOptions<Order>) =>
-  useWrite(
-    ({ call, keyFor }, offerId: string) =>
-      call(createBookingOrder, { params: { offerId }, body: { key: keyFor(offerId) } }),
-    options,
-  );
+export interface Acceptance {
+  offerId: string;
+  order: Order;
+}
+
+export const useAcceptOffer = (options: WriteOptions<Acceptance>) =>
+  useWrite(async ({ call, keyFor }, offerId: string) => {
+    const order = await call(createBookingOrder, { params: { offerId }, body: { key: keyFor(offerId) } });
+    return { offerId, order };
+  }, options);

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { Thread } from '@oddjobs/core/api/matching';
 import { lengths, limits } from '@oddjobs/core/limits';
 import { billFor, formatRupees } from '@oddjobs/core/money';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { showOnForm } from '../../api/use-write';
@@ -10,6 +10,7 @@ import { useDevice } from '../../device/device';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { NoJobsArt } from '../../ui/art/vignettes';
 import { Button } from '../../ui/button';
+import { DiscardGuard } from '../../ui/discard-guard';
 import { FormField } from '../../ui/field';
 import { useFormat } from '../../ui/format';
 import { Header } from '../../ui/header';
@@ -56,14 +57,20 @@ function OfferForm({ thread, header }: { thread: Thread; header: ReactNode }) {
     defaultValues: startingTerms(thread, now()),
   });
   const typed = useWatch({ control: form.control, name: 'amountPaise' });
+  const [sent, setSent] = useState(false);
   const send = useMakeOffer(thread.id, thread.requestId, {
     onError: showOnForm(form),
     onDone() {
       showToast.success(t('offers.make.sent'));
-      if (navigation.isFocused()) navigation.goBack();
+      setSent(true);
     },
   });
   const submit = form.handleSubmit((terms) => send.run(terms));
+
+  // Only after the render that lifts the guard.
+  useEffect(() => {
+    if (sent && navigation.isFocused()) navigation.goBack();
+  }, [sent, navigation]);
 
   return (
     <Screen
@@ -106,6 +113,7 @@ function OfferForm({ thread, header }: { thread: Thread; header: ReactNode }) {
       <Text variant="small" tone="inkSoft">
         {t('offers.make.lasts')}
       </Text>
+      <DiscardGuard unsaved={form.formState.isDirty && !sent} />
     </Screen>
   );
 }

@@ -17,7 +17,7 @@ import { useMakeOffer, type OfferOnRequest } from './data';
 import { EndOfferButton } from './end-offer-button';
 import { OfferFacts } from './offer-facts';
 import { OfferTag } from './offer-tag';
-import { repriced } from './terms';
+import { repriced, stands } from './terms';
 
 function CustomerActions(subject: OfferOnRequest) {
   const { t } = useTranslation();
@@ -68,7 +68,6 @@ interface OfferCardProps extends OfferOnRequest {
 export function OfferCard({ offer, requestId, role, children }: OfferCardProps) {
   const { t } = useTranslation();
   const open = offer.state === 'Active';
-  const stands = open || offer.state === 'Accepted';
   const whoseTurn: Role = offer.counterPaise === null ? 'customer' : 'helper';
   const Actions = role === 'customer' ? CustomerActions : HelperActions;
   return (
@@ -78,12 +77,12 @@ export function OfferCard({ offer, requestId, role, children }: OfferCardProps) 
         <Row wrap justify="space-between">
           <Money
             paise={offer.amountPaise}
-            variant={stands ? 'title' : 'heading'}
-            tone={stands ? 'ink' : 'inkSoft'}
+            variant={stands(offer) ? 'title' : 'heading'}
+            tone={stands(offer) ? 'ink' : 'inkSoft'}
           />
           <OfferTag offer={offer} />
         </Row>
-        {stands && (
+        {stands(offer) && (
           <Text variant="small" tone="inkSoft">
             {t(`offers.cost.${role}`, {
               fee: formatRupees(offer.feePaise),

@@ -1,65 +1,25 @@
 import type { Thread } from '@oddjobs/core/api/matching';
-import type { Offer } from '@oddjobs/core/api/offers';
-import type { Order } from '@oddjobs/core/api/payments';
 import { can } from '@oddjobs/core/job-flow';
-import { formatRupees } from '@oddjobs/core/money';
 import { useIsFocused } from '@react-navigation/native';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePhotoSource } from '../../api/use-photo-source';
-import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/routes';
 import { AgreePriceArt } from '../../ui/art/scenes';
-import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { Header } from '../../ui/header';
-import { Stack } from '../../ui/layout';
-import { ListRow } from '../../ui/list-row';
 import { Loaded } from '../../ui/loaded';
 import { Notice } from '../../ui/notice';
-import { Panel } from '../../ui/panel';
 import { Screen } from '../../ui/screen';
-import { Rating } from '../../ui/stars';
 import { EmptyState } from '../../ui/states';
-import { OrderBill } from '../money/order-bill';
+import { ClaimNotice } from '../money/claim-notice';
+import { useOpenTransfer } from '../money/data';
 import { PaymentSheet } from '../money/payment-sheet';
-import { CounterNotice } from './counter-notice';
+import { useMarkRequestRead } from '../notifications/data';
 import { CustomerAnswers } from './customer-answers';
-import { useAcceptOffer, useThread } from './data';
+import { useAcceptOffer, useThread, type Acceptance } from './data';
 import { OfferCard } from './offer-card';
-import { OfferFacts } from './offer-facts';
-import { activeOffer } from './terms';
-
-function OpenOffer({ thread: { id, helper, requestId }, offer }: { thread: Thread; offer: Offer }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const face = usePhotoSource(helper.photoUrl, 'thumbnail');
-  return (
-    <>
-      <Stack>
-        <ListRow
-          title={helper.name}
-          leading={<Avatar name={helper.name} source={face} size="lg" />}
-          onPress={() => navigation.navigate('HelperProfile', { helperId: helper.id, matchId: id })}
-        >
-          <Rating average={helper.ratingAvg} count={helper.ratingCount} />
-        </ListRow>
-        <OfferFacts offer={offer} />
-      </Stack>
-      <CounterNotice offer={offer} role="customer" />
-      <Panel>
-        <OrderBill kind="booking" {...offer} />
-      </Panel>
-      <Notice
-        tone="good"
-        icon={ShieldCheck}
-        title={t('offers.review.heldTitle')}
-        message={t('offers.review.held', { total: formatRupees(offer.totalPaise) })}
-      />
-      <CustomerAnswers offer={offer} requestId={requestId} />
-    </>
-  );
-}
+import { OfferToBook } from './offer-to-book';
+import { activeOffer, stands } from './terms';
 
 function NothingToBook({ offer, requestId, role }: Thread) {
   const { t } = useTranslation();
@@ -83,7 +43,12 @@ export function OfferReviewScreen({ navigation, route }: ScreenProps<'OfferRevie
   const query = useThread(route.params.matchId);
   const thread = query.data;
   const offer = thread && can(thread.role, 'book', thread.request.status) ? activeOffer(thread) : null;
-  const [paying, setPaying] = useState<Order>();
+  const transfer = useOpenTransfer(thread?.requestId);
+  const beingChecked = transfer?.claim.state === 'Checking' && transfer.offerId === offer?.id;
+  useMarkRequestRead(thread?.requestId);
+
+  const [paying, setPaying] = useState<Acceptance>();
+  const lapsed = thread?.offers.some((each) => each.id === paying?.offerId && !stands(each));
   const accept = useAcceptOffer({ onDone: setPaying });
   const closeSheet = () => setPaying(undefined);
 
@@ -96,7 +61,11 @@ export function OfferReviewScreen({ navigation, route }: ScreenProps<'OfferRevie
   }, [bookedId, navigation]);
 
   const mainAction = offer
-    ? { label: t('offers.review.accept'), ...accept.state, onPress: () => accept.run(offer.id) }
+    ? {
+        label: t(beingChecked ? 'money.claim.view' : 'offers.review.accept'),
+        ...accept.state,
+        onPress: () => accept.run(offer.id),
+      }
     : thread && {
         label: t('offers.review.seeRequest'),
         onPress: () => navigation.popTo('Job', { requestId: thread.requestId }),
@@ -117,11 +86,19 @@ export function OfferReviewScreen({ navigation, route }: ScreenProps<'OfferRevie
         footer={mainAction && <Button {...mainAction} />}
         onRefresh={query.refresh}
       >
+        {transfer && <ClaimNotice {...transfer} />}
         <Loaded query={query}>
-          {(loaded) => (offer ? <OpenOffer thread={loaded} offer={offer} /> : <NothingToBook {...loaded} />)}
+          {(loaded) =>
+            offer ? <OfferToBook thread={loaded} offer={offer} /> : <NothingToBook {...loaded} />
+          }
         </Loaded>
+        {thread && offer && !beingChecked && (
+          <CustomerAnswers key={offer.id} offer={offer} requestId={thread.requestId} />
+        )}
       </Screen>
-      {paying && <PaymentSheet order={paying} onClose={closeSheet} onPaid={closeSheet} />}
+      {paying && (
+        <PaymentSheet order={paying.order} lapsed={lapsed} onClose={closeSheet} onPaid={closeSheet} />
+      )}
     </>
   );
 }

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device';
 import { Chip } from '../../ui/chips';
-import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/layout';
 import { suggestedTime } from './terms';
 
@@ -34,7 +33,7 @@ export function StartTimeInput({
   const { now } = useDevice();
   return value ? (
     <DayAndTimeInput value={value} onChange={onChange}>
-      <IconButton icon={X} label={t('offers.make.removeTime')} onPress={() => onChange(null)} />
+      <Chip icon={X} label={t('offers.make.removeTime')} onPress={() => onChange(null)} />
     </DayAndTimeInput>
   ) : (
     <Row>

@@ -28,6 +28,8 @@ export const termsForm = (now: () => Date) =>
 
 export const activeOffer = ({ offer }: Thread) => (offer?.state === 'Active' ? offer : null);
 
+export const stands = ({ state }: Offer) => state === 'Active' || state === 'Accepted';
+
 export const canOffer = ({ role, request, closed }: Thread) => !closed && can(role, 'offer', request.status);
 
 export const ifAhead = (time: string | null | undefined, now: Date) =>

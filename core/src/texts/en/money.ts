@@ -9,6 +9,7 @@ export const money = {
     onlineInstead: 'Pay online instead',
     transferInstead: 'Pay by transfer instead',
     unavailable: 'You have not been charged. Please come back later.',
+    lapsed: "Please don't pay for it. Anything you have already paid goes back to you.",
     paid: 'Payment received',
   },
   online: {
@@ -23,6 +24,7 @@ export const money = {
   transfer: {
     sendMoney: '1. Send exactly {{total}}',
     tellUs: '2. Tell us its reference',
+    alreadySent: 'Already sent the money?',
     method: 'How to send it',
     methods: { upi: 'UPI', bank: 'Bank transfer' },
     overUpiLimit: 'This is more than UPI allows, so send it from your bank.',
@@ -56,7 +58,8 @@ export const money = {
       message: 'Reference {{reference}} came late or in the wrong amount, so it paid for nothing.',
     },
     then: {
-      booking: "Once we find it, the job is booked and we'll tell you.",
+      booking:
+        'Once we find it, the job is booked. If the offer has ended by then, the money goes back to you.',
       tip: 'Once we find it, your helper gets the tip.',
     },
   },

@@ -14,7 +14,7 @@ export const offers = {
     Accepted: 'Accepted',
   },
   cost: {
-    customer: '+ {{fee}} service fee = {{total}} total',
+    customer: '{{total}} in total, with the {{fee}} service fee',
     helper: 'All of it is yours. The customer pays {{total}}',
   },
   make: {

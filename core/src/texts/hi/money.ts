@@ -12,6 +12,7 @@ export const money: Translation<typeof english> = {
     onlineInstead: 'ऑनलाइन भुगतान करें',
     transferInstead: 'ट्रांसफ़र से भुगतान करें',
     unavailable: 'आपके पैसे नहीं कटे हैं। कृपया बाद में आएँ।',
+    lapsed: 'इसके लिए पैसे न दें। जो पैसे दे चुके हैं, वे आपको वापस मिलेंगे।',
     paid: 'भुगतान मिल गया',
   },
   online: {
@@ -26,6 +27,7 @@ export const money: Translation<typeof english> = {
   transfer: {
     sendMoney: '1. ठीक {{total}} भेजें',
     tellUs: '2. हमें उसका रेफ़रेंस बताएँ',
+    alreadySent: 'पैसे भेज चुके हैं?',
     method: 'पैसे कैसे भेजें',
     methods: { upi: 'UPI', bank: 'बैंक ट्रांसफ़र' },
     overUpiLimit: 'यह रकम UPI की सीमा से ज़्यादा है, इसलिए इसे अपने बैंक से भेजें।',
@@ -59,7 +61,7 @@ export const money: Translation<typeof english> = {
       message: 'रेफ़रेंस {{reference}} के पैसे देर से या गलत रकम में आए, इसलिए उनसे भुगतान नहीं हुआ।',
     },
     then: {
-      booking: 'इसके मिलते ही काम बुक हो जाएगा और हम आपको बताएँगे।',
+      booking: 'इसके मिलते ही काम बुक हो जाएगा। तब तक ऑफ़र बंद हो गया तो पैसे आपको वापस मिलेंगे।',
       tip: 'इसके मिलते ही मददगार को टिप मिल जाएगी।',
     },
   },

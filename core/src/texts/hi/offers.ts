@@ -17,7 +17,7 @@ export const offers: Translation<typeof english> = {
     Accepted: 'मंज़ूर',
   },
   cost: {
-    customer: '+ {{fee}} सेवा शुल्क = कुल {{total}}',
+    customer: '{{fee}} सेवा शुल्क के साथ कुल {{total}}',
     helper: 'पूरी रकम आपकी। ग्राहक {{total}} देंगे',
   },
   make: {

@@ -3,7 +3,8 @@ import pg from 'pg';
 
 const nameOf = (url: string) => decodeURIComponent(new URL(url).pathname.slice(1));
 
-const sibling = (url: string, name: string) => Object.assign(new URL(url), { pathname: `/${name}` }).href;
+export const sibling = (url: string, name: string) =>
+  Object.assign(new URL(url), { pathname: `/${name}` }).href;
 
 /** Says what to do about it in two lines, with no stack. */
 class DatabaseUnreachable extends Error {
@@ -17,7 +18,7 @@ class DatabaseUnreachable extends Error {
   }
 }
 
-async function administer(url: string, statement: string, values?: string[]) {
+export async function administer(url: string, statement: string, values?: string[]) {
   const client = new pg.Client({
     connectionString: sibling(url, 'postgres'),
     connectionTimeoutMillis: 10_000,

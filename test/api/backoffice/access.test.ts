@@ -3,7 +3,7 @@ import { afterAll, expect, test } from 'vitest';
 import { connect } from '../../../dev/server/people/person';
 import { HOUR, outcome, statusOf, viewOf } from '../../support/checks';
 import { browse, newOperator } from '../../support/operator';
-import { runOperatorCommand } from '../../support/production-server';
+import { runOperatorCommand } from '../../../dev/server/production-server';
 import { jobAt } from '../../support/scenes';
 import { serverForFile } from '../../support/server-for-file';
 import { listenOn } from '../../support/test-server';

@@ -13,12 +13,13 @@ import { createAvatarUpload } from '@oddjobs/core/api/photos';
 import { createDiskMediaStore } from '@oddjobs/server/platform/media/disk-media-store';
 import { serverFile } from '@oddjobs/server/platform/server-file';
 import { settingNames } from '@oddjobs/server/settings';
+import { sql } from 'kysely';
 import { afterAll, expect, inject, onTestFinished, test } from 'vitest';
 import { createScratchDatabase } from '../../../dev/server/databases';
 import { post } from '../../../dev/server/people/errands';
 import { connect } from '../../../dev/server/people/person';
 import { startDatabaseProxy } from '../../support/database-proxy';
-import { buildOnce, startProductionServer } from '../../support/production-server';
+import { buildOnce, startProductionServer } from '../../../dev/server/production-server';
 import { jobAt, newCustomer, photo, yardJob } from '../../support/scenes';
 import { openSocket } from '../../support/socket';
 import { cloneDatabase, startServer } from '../../support/test-server';
@@ -63,6 +64,17 @@ test('a server that cannot start says why, with no stack or password', async () 
   expect(status).toBe(1);
   expect(stderr).toContain(`Couldn't use PostgreSQL at ${new URL(proxy.url).host}`);
   expect(stderr).not.toMatch(/not-for-logs|^ +at /m);
+});
+
+test('the server sweeps by itself, and at once if it was down when a sweep was due', async () => {
+  const { db, database, close } = await startServer(inject('templateUrl'));
+  onTestFinished(close);
+  await sql`
+    insert into graphile_worker._private_known_crontabs values ('sweep', now() - interval '1 hour');
+    insert into crash_reports values ('2020-01-01', '', 'TypeError', '{}', 'ios', '1.0.0')
+  `.execute(db);
+  await start({ DATABASE_URL: database.url });
+  await eventually(() => db.selectFrom('crashReports').selectAll().execute()).toEqual([]);
 });
 
 test('on SIGTERM readiness fails, sockets are told to reconnect, and running calls finish', async () => {

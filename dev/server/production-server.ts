@@ -17,17 +17,19 @@ export const transferSettings = {
   TRANSFER_IFSC: 'TEST0001234',
 };
 
-let built;
+export const ENCRYPTION_KEY = '0'.repeat(64);
+
+let built: Promise<unknown> | undefined;
 
 export const buildOnce = () => (built ??= run('npm', ['run', 'build'], { cwd: serverFile('..') }));
 
 /** Runs the built `operator` command, typing the password if one is given. */
-export async function runOperatorCommand(databaseUrl, args, password = '') {
+export async function runOperatorCommand(databaseUrl: string, args: string[], password = '') {
   await buildOnce();
   const running = run(process.execPath, [serverFile('dist/commands/operator.js'), ...args], {
     env: { DATABASE_URL: databaseUrl },
   });
-  running.child.stdin.end(`${password}\n`);
+  running.child.stdin?.end(`${password}\n`);
   return running;
 }
 
@@ -36,26 +38,26 @@ export async function runOperatorCommand(databaseUrl, args, password = '') {
  * info or finer if any, since the log gives the address. It runs in an empty folder, so it reads no .env;
  * servers that share a database need a MEDIA_DIR to share too.
  */
-export async function startProductionServer(settings) {
+export async function startProductionServer(settings: Record<string, string>) {
   await buildOnce();
   const cwd = await mkdtemp(join(tmpdir(), 'oddjobs-server-'));
   const child = spawn(process.execPath, [serverFile('dist/main.js')], {
     cwd,
-    env: { ENCRYPTION_KEY: '0'.repeat(64), PORT: '0', ...settings },
+    env: { ENCRYPTION_KEY, PORT: '0', ...settings },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'close').finally(() => rm(cwd, { recursive: true }));
 
   /** What it has logged as a warning or worse. */
-  const complaints = [];
-  const url = await new Promise((resolve, reject) => {
+  const complaints: unknown[] = [];
+  const url = await new Promise<string>((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {
       const address = /listening at (http:[^"]+)/.exec(line)?.[1];
       if (address) resolve(address);
       if (/^\{"level":[456]0/.test(line)) complaints.push(JSON.parse(line));
     });
     exited.then(
-      ([code]) => reject(new Error(`The server ended with code ${code} before it listened`)),
+      ([code]) => reject(new Error(`The server ended with code ${String(code)} before it listened`)),
       reject,
     );
   });

@@ -32,6 +32,7 @@ export interface DateTimeInputProps {
 
 export interface PushTap {
   title: string | null;
+  body: string | null;
   requestId: string | null;
 }
 

@@ -38,8 +38,8 @@ export const createPush = (projectId: string): Device['push'] => ({
     const subscribing = load().then((notifications) => {
       const tell = ({ notification }: NotificationResponse) => {
         notifications.clearLastNotificationResponse();
-        const { title, data } = notification.request.content;
-        listener({ title, requestId: typeof data?.requestId === 'string' ? data.requestId : null });
+        const { title, body, data } = notification.request.content;
+        listener({ title, body, requestId: typeof data?.requestId === 'string' ? data.requestId : null });
       };
       const coldStart = notifications.getLastNotificationResponse();
       if (coldStart) tell(coldStart);

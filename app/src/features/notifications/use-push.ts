@@ -53,13 +53,13 @@ export function usePushTaps() {
   const navigation = useAppNavigation();
   const open = useOpenNotification();
 
-  const follow = useEffectEvent(async ({ requestId, title }: PushTap) => {
+  const follow = useEffectEvent(async ({ requestId, title, body }: PushTap) => {
     const latest = await call(listNotifications, { query: {} }).catch(() => undefined);
     const related = latest?.items.filter((each) => each.requestId === requestId) ?? [];
     const tapped =
       related.find((each) => wordNotification(t, each).title === title) ??
       // An entry for messages changes its title as more of them come.
-      related.find((each) => each.kind === 'message' && !each.readAt);
+      related.find((each) => wordNotification(t, each).body === body);
     if (tapped) open(tapped);
     else if (requestId) navigation.push('Job', { requestId });
     else navigation.popTo('Tabs', { screen: 'Notifications' });

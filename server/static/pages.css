@@ -167,6 +167,7 @@ pre,
 }
 .masthead input {
   width: 20rem;
+  text-overflow: ellipsis;
   flex: auto;
 }
 .masthead button {
@@ -210,7 +211,7 @@ section > header {
   gap: 1.5rem 3rem;
   align-items: start;
 }
-.with-aside section:first-child {
+.with-aside section:is(:first-child, .panel) {
   margin-top: 0;
 }
 .panel {
@@ -298,8 +299,8 @@ section > header {
 }
 .tiles a {
   display: grid;
-  align-content: start;
-  padding: 0.75rem 1rem;
+  align-content: space-between;
+  padding: 0.75rem 1rem 0.5rem;
   border: var(--hairline);
   border-radius: 10px;
   color: var(--ink-soft);
@@ -328,7 +329,7 @@ section .facts {
   margin-top: 0.75rem;
 }
 .sums .facts {
-  grid-template-columns: repeat(auto-fit, minmax(10rem, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(8rem, 1fr));
 }
 table {
   width: 100%;
@@ -541,8 +542,8 @@ small + .action {
   .with-aside {
     grid-template-columns: minmax(0, 1fr) 23rem;
   }
-  .with-aside > .panel {
-    order: 1;
+  .with-aside > a {
+    display: none;
   }
   .queue th:first-child {
     width: 30%;
@@ -565,6 +566,7 @@ small + .action {
     column-gap: 0.5rem;
     font-size: 0.9375rem;
   }
+  .brand span,
   .sign-out span,
   thead {
     display: none;

@@ -2,12 +2,12 @@ import { getEarnings } from '@oddjobs/core/api/money';
 import { parse } from 'csv-parse/sync';
 import { expect, test } from 'vitest';
 import { balancesOf } from '../../support/books';
-import { notices, statusOf } from '../../support/checks';
+import { DAY, notices, statusOf } from '../../support/checks';
 import { browse, newOperator } from '../../support/operator';
 import { jobAt } from '../../support/scenes';
 import { serverForFile } from '../../support/server-for-file';
 import { claim, freshReference, orderedJob } from '../money/money-scenes';
-import { userPath } from './support';
+import { jobPath, userPath } from './support';
 
 const server = await serverForFile();
 const operator = await newOperator(server);
@@ -71,7 +71,9 @@ test('a batch starts once, each row is marked once, and one that comes back is d
   expect((await operator.open(batch)).html).not.toContain(helpers[0].phone.slice(-10));
 
   const failure = await operator.fill(batch, 'markFailed');
-  await expect(operator.act(batch, 'markPaid', { reference: '12' })).rejects.toThrow('12-digit');
+  await expect(operator.act(batch, 'markPaid', { reference: '12' })).rejects.toThrow(
+    '6 to 35 letters and digits',
+  );
   const reference = freshReference();
   const page = await operator.act(batch, 'markPaid', { reference });
   expect((await operator.open(batch, { form: failure })).status).toBe(409);
@@ -85,4 +87,19 @@ test('a batch starts once, each row is marked once, and one that comes back is d
   await operator.act(batch + page.link('Came back?'), 'markBounced');
   expect((await owed()).sort()).toEqual([0, 500_00]);
   expect((await operator.open('/backoffice')).text).toContain('The books balance');
+});
+
+test('a refund that the provider never answers for comes to the operator after ten days', async () => {
+  server.gateway.sendRefund = async () => ({ state: 'Sending' });
+  const job = await jobAt(server, 'Booked');
+  await operator.act(jobPath(job), 'refund');
+  await server.sweep();
+  expect((await operator.open('/backoffice')).text).not.toContain('Overdue refunds');
+
+  await server.passTime(10 * DAY);
+  const later = await newOperator(server);
+  expect((await later.open('/backoffice')).text).toContain('Overdue refunds 1');
+  const refund = (await later.open('/backoffice/overdue-refunds')).link('Asha Rao');
+  await later.act(refund, 'markPaid', { reference: 'rfnd_FP8QHiV938haTz' });
+  expect(await balancesOf(server, job.requestId)).toEqual({});
 });

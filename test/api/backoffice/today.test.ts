@@ -57,12 +57,12 @@ test('stuck jobs queue oldest first and all jobs list newest first, through ever
   const paths = [];
   for (let count = 0; count < 6; count++) paths.push(jobPath(await jobAt(server, 'Booked')));
   await server.passTime(7 * DAY - HOUR);
-  expect((await (await newOperator(server)).open('/backoffice')).text).toContain('0 Stuck jobs');
+  expect((await (await newOperator(server)).open('/backoffice')).text).toContain('Stuck jobs 0');
 
   await server.passTime(HOUR);
   const operator = await newOperator(server);
   const today = await operator.open('/backoffice');
-  expect(today.text).toContain('6 Stuck jobs');
+  expect(today.text).toContain('Stuck jobs 6');
   expect(await walk(operator, today.link('See all 6'))).toEqual(paths);
   expect((await walk(operator, '/backoffice/jobs')).slice(0, 6)).toEqual(paths.toReversed());
 });

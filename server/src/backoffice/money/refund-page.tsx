@@ -2,8 +2,8 @@ import { refuse } from '@oddjobs/core/errors';
 import type { BankDetails } from '@oddjobs/core/fields/bank';
 import { formatRupees } from '@oddjobs/core/money';
 import type { Tx } from '../../context';
-import { retryRefund, stuckRefunds } from '../../features/money/stuck-refunds';
-import { tell } from '../../features/money/tell';
+import { overdueRefunds, retryRefund, stuckRefunds } from '../../features/money/stuck-refunds';
+import { notify } from '../../features/notifications/notify';
 import type { Action, Instruction } from '../action';
 import type { Page } from '../page';
 import { paths } from '../paths';
@@ -12,10 +12,11 @@ import { Layout } from '../ui/layout';
 import { Facts, Tag } from '../ui/parts';
 import { showContact } from '../users/contact';
 import { AccountFields, readAccount } from './account-fields';
+import { rowActions, RowDecisions } from './row-actions';
 
 async function sendAgain(tx: Tx, { subjectId, note }: Instruction, account?: BankDetails) {
   const { userId, requestId, amountPaise } = await retryRefund(tx, subjectId, account);
-  await tell(tx, { userId, kind: 'refunded', requestId, amountPaise, note });
+  await notify(tx, { userId, kind: 'refunded', requestId, amountPaise, note });
   const way = account ? 'to another account' : 'the way it came';
   return { summary: `Set a refund of ${formatRupees(amountPaise)} to go ${way}`, userId, requestId };
 }
@@ -48,7 +49,7 @@ const Decisions = ({ id }: { id: string }) => (
 
 export const refundPage: Page = {
   path: paths.refund(':id'),
-  actions: [retry, redirect],
+  actions: [retry, redirect, ...rowActions],
   async show(context, { id }) {
     const receipt = await context.db
       .selectFrom('receipts')
@@ -58,12 +59,23 @@ export const refundPage: Page = {
       .executeTakeFirst();
     if (!receipt) refuse('notFound');
     const stuck = await stuckRefunds(context).where('receipts.id', '=', id).executeTakeFirst();
+    const overdue = await overdueRefunds(context)
+      .innerJoin('users', 'users.id', 'userId')
+      .select(['payouts.id', 'state', 'name', 'amountPaise'])
+      .where('receiptId', '=', id)
+      .executeTakeFirst();
 
     return (
       <Layout
         title={`Refund of payment ${receipt.reference}`}
-        lead={stuck ? <Tag tone="warn">Stuck</Tag> : 'This needs nothing from you now.'}
-        aside={stuck && <Decisions id={id} />}
+        lead={
+          (stuck ?? overdue) ? (
+            <Tag tone="warn">{stuck ? 'Stuck' : 'Overdue'}</Tag>
+          ) : (
+            'This needs nothing from you now.'
+          )
+        }
+        aside={overdue ? <RowDecisions {...overdue} destination={null} /> : stuck && <Decisions id={id} />}
       >
         <Facts
           of={{

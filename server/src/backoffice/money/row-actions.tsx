@@ -1,8 +1,8 @@
-import { transferReference } from '@oddjobs/core/fields/bank';
+import { typedCode } from '@oddjobs/core/fields/text';
 import { formatRupees } from '@oddjobs/core/money';
-import * as z from 'zod';
 import { markBounced, markFailed, markPaid, type readBatch } from '../../features/money/batches';
-import { read, type Action } from '../action';
+import type { Action } from '../action';
+import { fieldRefusal } from '../refusal';
 import { ActionForm, Field } from '../ui/form';
 import { userName } from '../ui/words';
 
@@ -17,11 +17,15 @@ const marked = (
   requestId,
 });
 
+/** Looser than a customer's reference: a transfer within one bank, or a card refund, has a shape of its own. */
+const bankReference = typedCode(/^[\w/]{6,35}$/, 'invalid');
+
 const paid: Action = {
   name: 'markPaid',
   label: 'Mark as paid',
   async run(tx, { subjectId, note, typed }) {
-    const { reference } = read(z.object({ reference: transferReference }), typed);
+    const reference = bankReference.safeParse(typed.reference).data;
+    if (!reference) throw fieldRefusal({ reference: 'A reference has 6 to 35 letters and digits' });
     return marked(`paid, with reference ${reference}`, await markPaid(tx, subjectId, reference, note));
   },
 };
@@ -44,7 +48,13 @@ const bounced: Action = {
 
 export const rowActions = [paid, failed, bounced];
 
-export function RowDecisions({ id, state, name, amountPaise, destination }: Row) {
+export function RowDecisions({
+  id,
+  state,
+  name,
+  amountPaise,
+  destination,
+}: Pick<Row, 'id' | 'state' | 'name' | 'amountPaise' | 'destination'>) {
   const form = { subjectId: id, told: 'They' };
   return (
     <>

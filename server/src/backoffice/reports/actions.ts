@@ -1,6 +1,6 @@
 import { refuse } from '@oddjobs/core/errors';
 import type { Tx } from '../../context';
-import { tell } from '../../features/money/tell';
+import { notify } from '../../features/notifications/notify';
 import type { Database } from '../../platform/database/database';
 import type { Action } from '../action';
 import { selectAudit } from '../records/audit-page';
@@ -36,7 +36,7 @@ export const takeDown: Action = {
     await takeDowns[report.kind].remove(tx, report, note);
 
     const { kind, authorId: userId, requestId } = report;
-    await tell(tx, { userId, kind: 'contentRemoved', note });
+    await notify(tx, { userId, kind: 'contentRemoved', note });
     return { summary: `Took down a ${kind === 'person' ? 'photo and bio' : kind}`, userId, requestId };
   },
 };
@@ -51,7 +51,7 @@ export const closeReport: Action = {
       .set({ content: '', photoUrls: [], closedAt: tx.now })
       .where('id', '=', subjectId)
       .execute();
-    await tell(tx, { userId: reporterId, kind: 'reportClosed', note });
+    await notify(tx, { userId: reporterId, kind: 'reportClosed', note });
     return { summary: `Closed a report of a ${kind}`, userId: authorId };
   },
 };

@@ -14,6 +14,8 @@ export interface Queue {
   path: string;
   title: string;
   advice: string;
+  /** Today leaves it out while it is empty. */
+  isRare?: boolean;
   count: (context: Context) => Promise<number>;
   list: (context: Context, paging: PageQuery) => Promise<{ items: Item[]; nextCursor: string | null }>;
 }

@@ -1,9 +1,15 @@
 import { formatRupees } from '@oddjobs/core/money';
 import { statuses } from '@oddjobs/core/texts/en/statuses';
-import { stuckRefunds } from '../../features/money/stuck-refunds';
+import { overdueRefunds, stuckRefunds } from '../../features/money/stuck-refunds';
 import { paths } from '../paths';
 import { jobTitle, reportReasons, userName } from '../ui/words';
 import { queue, type Queue } from './queue';
+
+const describeRefund = (refund: { receiptId: string; name: string; amountPaise: number }) => ({
+  href: paths.refund(refund.receiptId),
+  name: userName(refund.name),
+  detail: `${formatRupees(refund.amountPaise)} is due back`,
+});
 
 export const queues: Queue[] = [
   {
@@ -81,17 +87,29 @@ export const queues: Queue[] = [
     path: paths.queue('refunds'),
     title: 'Stuck refunds',
     advice: 'These could not go back the way that they came.',
+    isRare: true,
     ...queue({
       waiting: stuckRefunds,
       detailed: (waiting) =>
         waiting
           .innerJoin('users', 'users.id', 'customerId')
           .select(['receipts.id', 'name', 'receivedAt as createdAt']),
-      describe: ({ id, name, amountPaise }) => ({
-        href: paths.refund(id),
-        name: userName(name),
-        detail: `${formatRupees(amountPaise)} is due back`,
-      }),
+      describe: describeRefund,
+    }),
+  },
+  {
+    path: paths.queue('overdue-refunds'),
+    title: 'Overdue refunds',
+    advice: 'Razorpay has neither sent nor failed these. Look each up there, and mark how it ended.',
+    isRare: true,
+    ...queue({
+      waiting: overdueRefunds,
+      detailed: (waiting) =>
+        waiting
+          .innerJoin('users', 'users.id', 'userId')
+          .select(['payouts.id', 'receiptId', 'name', 'amountPaise', 'payouts.createdAt'])
+          .$narrowType<{ receiptId: string }>(),
+      describe: describeRefund,
     }),
   },
 ];

@@ -9,7 +9,6 @@ import { Layout } from '../ui/layout';
 import { Facts, Section, Tag } from '../ui/parts';
 import { formatCount, formatMoment } from '../ui/words';
 import { OverTime } from './over-time';
-import type { Queue } from './queue';
 import { QueueTable } from './queue-pages';
 import { queues } from './queues';
 import { listPeriods } from './trends';
@@ -18,13 +17,23 @@ const FIRST_FEW = 5;
 
 const chosenUnit = z.enum(['day', 'week', 'month']).catch('day');
 
-async function glanceAt(context: Context, { count, list, ...queue }: Queue) {
-  return { ...queue, count: await count(context), ...(await list(context, { limit: FIRST_FEW })) };
+/** One after another, so that this page leaves most of the pool's connections to the app. */
+async function glanceAtQueues(context: Context) {
+  const glances = [];
+  for (const { count, list, ...queue } of queues) {
+    const firstFew = await list(context, { limit: FIRST_FEW });
+    glances.push({
+      ...queue,
+      ...firstFew,
+      count: firstFew.nextCursor ? await count(context) : firstFew.items.length,
+    });
+  }
+  return glances;
 }
 
 const Tile = ({ path, title, count }: { path: string; title: string; count: number }) => (
   <a href={path} class={count > 0 ? 'waiting' : undefined}>
-    <strong>{formatCount(count)}</strong> {title}
+    {title} <strong>{formatCount(count)}</strong>
   </a>
 );
 
@@ -52,11 +61,11 @@ export const todayPage: Page = {
   path: paths.today,
   async show(context, { query }) {
     const unit = chosenUnit.parse(query.by);
-    const [due, books, periods, ...glances] = await Promise.all([
+    const [due, books, periods, glances] = await Promise.all([
       sumDue(context),
       readBooks(context),
       listPeriods(context, unit),
-      ...queues.map((queue) => glanceAt(context, queue)),
+      glanceAtQueues(context),
     ]);
 
     return (
@@ -67,7 +76,7 @@ export const todayPage: Page = {
           </p>
         )}
         <nav class="tiles" aria-label="What needs a person">
-          {glances.map(Tile)}
+          {glances.filter(({ count, isRare }) => count > 0 || !isRare).map(Tile)}
           <Tile path={paths.payouts} title="Payouts due" count={due.count} />
         </nav>
         {glances.map(

@@ -9,7 +9,7 @@ const sections = {
   Users: paths.users,
   Payouts: paths.payouts,
   Crashes: paths.crashes,
-  'Audit log': paths.audit,
+  Audit: paths.audit,
 };
 
 function Masthead() {
@@ -77,7 +77,7 @@ function Outcome() {
 interface LayoutProps {
   title: string;
   lead?: ComponentChildren;
-  /** What needs a decision. It stands beside the page, or above it on a phone. */
+  /** What needs a decision. It stands beside the page, or below it on a phone. */
   aside?: ComponentChildren;
   children?: ComponentChildren;
 }
@@ -99,10 +99,11 @@ export const Layout = ({ title, lead, aside, children }: LayoutProps) => (
         {lead && <p class="lead">{lead}</p>}
         {aside ? (
           <div class="with-aside">
-            <section class="panel" aria-label="Actions">
+            <a href="#actions">Go to the actions</a>
+            <div>{children}</div>
+            <section id="actions" class="panel" aria-label="Actions">
               {aside}
             </section>
-            <div>{children}</div>
           </div>
         ) : (
           children

@@ -1,7 +1,11 @@
-/** Opens the app on a request's screen, as a tap on its push notification does. */
+/** Goes from the tabs to a request's screen, as a tap on its push notification does. */
+export async function showJob(page, requestId) {
+  await page.getByRole('tablist').waitFor();
+  await page.evaluate((detail) => dispatchEvent(new CustomEvent('push-tap', { detail })), { requestId });
+}
+
 export async function openJob(openApp, user, requestId, options) {
   const page = await openApp(user, options);
-  await page.getByRole('tablist').waitFor();
-  await page.evaluate((detail) => dispatchEvent(new CustomEvent('push-tap', { detail })), requestId);
+  await showJob(page, requestId);
   return page;
 }

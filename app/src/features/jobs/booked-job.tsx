@@ -1,6 +1,6 @@
 import type { Booking, Job } from '@oddjobs/core/api/jobs';
 import type { Match } from '@oddjobs/core/api/matching';
-import { can, isLive } from '@oddjobs/core/job-flow';
+import { can } from '@oddjobs/core/job-flow';
 import { useTranslation } from 'react-i18next';
 import { Divided, Section } from '../../ui/section';
 import { AboutSection } from './about-section';
@@ -18,14 +18,22 @@ export function BookedJob({ job, booking, matches }: { job: Job; booking: Bookin
   const { t } = useTranslation();
   const ownMatch = matches.find(({ id }) => id === job.matchId);
   const otherOffers = matches.filter((match) => match !== ownMatch && match.offer);
+  const doorCode = booking.doorCode !== null && (
+    <DoorCode job={job} helper={booking.helper} code={booking.doorCode} />
+  );
+  // What is needed next comes first: the way there, then the door code, then the other person.
+  const isOnTheWay = can(job.role, 'arrive', job.status);
+  const isInside = job.status === 'InProgress';
   return (
     <>
       {booking.dispute && <DisputeNotice job={job} dispute={booking.dispute} />}
-      {booking.doorCode !== null && <DoorCode job={job} helper={booking.helper} code={booking.doorCode} />}
+      {isOnTheWay && <PlaceSection job={job} />}
+      {!isInside && doorCode}
       <AfterwardsSection job={job} booking={booking} />
       <PersonSection job={job} booking={booking} unreadCount={ownMatch?.unreadCount} />
       {can(job.role, 'reschedule', job.status) && <TimeSection job={job} booking={booking} />}
-      <PlaceSection job={job} />
+      {isInside && doorCode}
+      {!isOnTheWay && <PlaceSection job={job} />}
       <AboutSection job={job} />
       {otherOffers.length > 0 && (
         <Section title={t('jobs.offers.others')} gap="none">
@@ -36,7 +44,7 @@ export function BookedJob({ job, booking, matches }: { job: Job; booking: Bookin
           </Divided>
         </Section>
       )}
-      {isLive(job.status) && <SafetySection job={job} />}
+      <SafetySection job={job} />
     </>
   );
 }

@@ -49,7 +49,7 @@ function AddressForm({
       footer={<Button label={t('common.save')} {...correct.state} onPress={submit} />}
     >
       <Text tone="inkSoft">{t('jobs.pin.hint')}</Text>
-      <TextField control={form.control} name="addressText" kind="address" label={t('jobs.pin.address')} />
+      <TextField control={form.control} name="addressText" kind="address" label={t('requests.address')} />
       <FormField control={form.control} name="pin">
         {(input) => <LocationPicker {...input} />}
       </FormField>

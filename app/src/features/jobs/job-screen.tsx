@@ -7,6 +7,9 @@ import type { ScreenProps } from '../../navigation/routes';
 import { Header } from '../../ui/header';
 import { Loaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
+import { useOpenTransfer } from '../money/data';
+import { TransferNotice } from '../money/transfer-notice';
+import { useMarkRequestRead } from '../notifications/data';
 import { BookedJob } from './booked-job';
 import { ChatButton } from './chat-button';
 import { CustomerRequest } from './customer-request';
@@ -42,7 +45,8 @@ function footerOf({ job, matches }: JobProps, { action }: NextStep) {
 function JobDetail(props: JobProps) {
   const refresh = useRefresh();
   const { job, matches } = props;
-  const step = nextStep(job, matches);
+  const transfer = useOpenTransfer(job.role === 'customer' ? job.id : undefined);
+  const step = nextStep(job, matches, { transferSent: transfer?.claim.state === 'Checking' });
   return (
     <Screen
       header={<JobHeader job={job} step={step} />}
@@ -50,6 +54,7 @@ function JobDetail(props: JobProps) {
       onRefresh={() => refresh.request(job.id)}
     >
       <JobSummary job={job} step={step} />
+      {job.role === 'customer' && <TransferNotice requestId={job.id} />}
       <Particulars {...props} />
       {step.turn && can(job.role, 'cancel', job.status) && <CancelRow key={job.status} job={job} />}
     </Screen>
@@ -58,6 +63,7 @@ function JobDetail(props: JobProps) {
 
 export function JobScreen({ navigation, route }: ScreenProps<'Job'>) {
   const { t } = useTranslation();
+  useMarkRequestRead(route.params.requestId);
   const header = <Header title={t('jobs.titles.job')} onBack={() => navigation.goBack()} />;
   return (
     <Loaded query={useJobWithMatches(route.params.requestId)} header={header}>

@@ -81,10 +81,11 @@ function Complete({ job, label }: ActionProps) {
     onDone: () => navigation.navigate('Review', { requestId: job.id }),
   });
   const facts = { name: useOtherName(job), amount: formatRupees(job.booking?.payment.amountPaise ?? 0) };
+  const consequence = job.booking?.dispute ? 'jobs.footer.paysAndSettles' : 'jobs.footer.pays';
   const allowed = can(job.role, 'complete', job.status);
   return (
     <>
-      <FooterNote>{allowed ? t('jobs.footer.pays', facts) : t('jobs.footer.notStarted')}</FooterNote>
+      <FooterNote>{allowed ? t(consequence, facts) : t('jobs.footer.notStarted')}</FooterNote>
       <Button label={label} {...(allowed ? complete.state : { disabled: true })} onPress={complete.run} />
     </>
   );

@@ -15,7 +15,7 @@ import { useOtherName } from './other-person';
 import { PaymentStatus } from './payment-status';
 import { useWhen } from './use-when';
 
-function Turn({ job, turn }: { job: Job; turn: NonNullable<NextStep['turn']> }) {
+export function Turn({ job, turn }: { job: Job; turn: NonNullable<NextStep['turn']> }) {
   const { t } = useTranslation();
   const name = useOtherName(job);
   if (turn === job.role) return <Tag tone="warn" icon={Pointer} label={t('jobs.turn.you')} />;
@@ -26,23 +26,28 @@ function Turn({ job, turn }: { job: Job; turn: NonNullable<NextStep['turn']> }) 
   );
 }
 
+export function useNextStepWords(job: Job, situation: NextStep['situation']) {
+  const { t } = useTranslation();
+  const when = useWhen();
+  const proposal = job.booking?.proposal;
+  const facts = { name: useOtherName(job), when: proposal ? when.at(proposal.startsAt) : '' };
+  return { title: t(`jobs.next.${situation}.title`, facts), body: t(`jobs.next.${situation}.body`, facts) };
+}
+
 /** What happens next, who must act, and where the money is. */
 export function NextStepPanel({ job, step: { situation, turn } }: { job: Job; step: NextStep }) {
   const { t } = useTranslation();
   const when = useWhen();
   const { booking } = job;
-  const facts = {
-    name: useOtherName(job),
-    when: booking?.proposal ? when.at(booking.proposal.startsAt) : '',
-  };
+  const { title, body } = useNextStepWords(job, situation);
   return (
     <Panel accent={turn === job.role} gap="sm">
       {turn && <Turn job={job} turn={turn} />}
       <Stack aria-live="polite">
         <Text variant="heading" heading={2}>
-          {t(`jobs.next.${situation}.title`, facts)}
+          {title}
         </Text>
-        <Text>{t(`jobs.next.${situation}.body`, facts)}</Text>
+        <Text>{body}</Text>
       </Stack>
       {booking?.autoCompleteAt && (
         <Fact icon={Timer}>{t('jobs.autoCompletes', { when: when.at(booking.autoCompleteAt) })}</Fact>
@@ -56,7 +61,9 @@ export function NextStepPanel({ job, step: { situation, turn } }: { job: Job; st
       {turn && job.expiresAt && (
         <>
           <Divider />
-          <Fact icon={ShieldCheck}>{t(`jobs.money.${job.role}.unpaid`)}</Fact>
+          {situation !== 'transferSent' && (
+            <Fact icon={ShieldCheck}>{t(`jobs.money.${job.role}.unpaid`)}</Fact>
+          )}
           <Fact icon={Timer}>{t('jobs.expires', { when: when.at(job.expiresAt) })}</Fact>
         </>
       )}

@@ -8,10 +8,11 @@ const booked = (changes = {}) => ({ booking: { helper: { name: 'Ravi Kumar' }, .
 const cancelledBy = (by) => ({ ...booked(), timeline: [{ status: 'Cancelled', by }] });
 const dismissed = (state) => ({ matches: [match(null, { state, closed: true })] });
 
-function stepOf(role, status, { matches = [], ...job } = {}) {
+function stepOf(role, status, { matches = [], transferSent, ...job } = {}) {
   const step = nextStep(
     { role, status, title: 'Weed the pots', booking: null, timeline: [], ...job },
     matches,
+    { transferSent },
   );
   return [step.situation, step.turn, step.action];
 }
@@ -21,6 +22,7 @@ test.each([
   ['Open', 'searching', 'helper', null, dismissed('Withdrawn')],
   ['Open', 'awaitingOffers', 'helper', null, { matches: [match(offer('Expired'))] }],
   ['Open', 'choosing', 'customer', 'book', { matches: [match(), match(offer('Active'))] }],
+  ['Open', 'transferSent', 'operator', null, { matches: [match(offer('Active'))], transferSent: true }],
   ['Booked', 'awaitingArrival', 'helper', null, booked()],
   ['Booked', 'awaitingArrival', 'helper', null, booked({ proposal: { by: 'customer' } })],
   ['Booked', 'answerTime', 'customer', 'reschedule', booked({ proposal: { by: 'helper' } })],

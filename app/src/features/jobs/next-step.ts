@@ -98,7 +98,10 @@ function dismissalOf(status: Status, match: Match | undefined): Situation | unde
 }
 
 /** `matches` are all of the request's for its customer, and a helper's own for a helper. */
-export function nextStep(job: Job, matches: Match[]): NextStep {
+export function nextStep(job: Job, matches: Match[], { transferSent = false } = {}): NextStep {
+  if (transferSent && job.status === 'Open')
+    return { situation: 'transferSent', turn: 'operator', action: null };
+
   const dismissal = job.role === 'helper' && !job.booking && dismissalOf(job.status, matches[0]);
   if (dismissal) return { situation: dismissal, turn: null, action: null };
 

@@ -19,7 +19,8 @@ function DistanceFromHome({ job }: { job: Job }) {
   const format = useFormat();
   const { homeLat: lat, homeLng: lng } = useHelperSettings().data ?? {};
   if (!lat || !lng) return null;
-  const distance = format.distance(metresBetween({ lat, lng }, job) / 1000);
+  // To half a km, as in the lists: a home is known only by its area.
+  const distance = format.distance(Math.round(metresBetween({ lat, lng }, job) / 500) / 2);
   return <Fact icon={House}>{t('jobs.place.fromHome', { distance })}</Fact>;
 }
 

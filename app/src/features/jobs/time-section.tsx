@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Booking, Job } from '@oddjobs/core/api/jobs';
+import { addHours } from 'date-fns/addHours';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useState } from 'react';
@@ -26,7 +27,7 @@ function ProposeTimeSheet({ job, title, onClose }: { job: Job; title: string; on
   const name = useOtherName(job);
   const form = useForm({
     resolver: zodResolver(z.object({ startsAt: plannedTime(now) })),
-    defaultValues: { startsAt: suggestedTime(job.booking?.scheduledAt ?? null, now()) },
+    defaultValues: { startsAt: addHours(suggestedTime(job.booking?.scheduledAt ?? null, now()), 1) },
   });
   const propose = useProposeTime(job.id, { onDone: onClose, onError: showOnForm(form) });
   const submit = form.handleSubmit(({ startsAt }) => propose.run(startsAt));

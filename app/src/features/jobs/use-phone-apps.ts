@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device';
 import { showToast } from '../../ui/toast';
 
+export const EMERGENCY_NUMBER = '112';
+
 /** Opens the Google Maps app where there is one, and the browser elsewhere. */
 export const directionsUrl = ({ lat, lng }: Point) =>
   `https://www.google.com/maps/dir/?api=1&destination=${lat},${lng}`;

@@ -16,11 +16,17 @@ import { showToast } from '../../ui/toast';
 import { canTip } from '../jobs/afterwards';
 import { useJob } from '../jobs/data';
 import { useOtherName } from '../jobs/other-person';
+import { useOpenTransfer } from '../money/data';
 import { PaymentSheet } from '../money/payment-sheet';
+import { TransferNotice } from '../money/transfer-notice';
+import { BlockDialog } from '../safety/block-dialog';
 import { useReviewAndTip } from './data';
 import { ReviewFields, TipFields } from './review-fields';
 import { chosenTip, isSameReview, reviewForm, startingValues } from './review-form';
 import { ReviewIntro } from './review-intro';
+
+/** A rating of this or less offers to block the helper. */
+const UNHAPPY_STARS = 2;
 
 function ReviewAndTipForm({
   job,
@@ -41,16 +47,19 @@ function ReviewAndTipForm({
   });
   const [review, tip] = useWatch({ control, name: ['review', 'tip'] });
   const unsaved = review !== null && !isSameReview(review, booking.review);
+  const tipIsOnItsWay = useOpenTransfer(job.id)?.claim.state === 'Checking';
   const tipPaise = chosenTip(pricePaise).safeParse(tip).data ?? 0;
   const onlyTipIsLeft = tipOnly || (tipPaise > 0 && booking.review !== null && !unsaved);
   const [order, setOrder] = useState<Order | null>(null);
+  const [offeringBlock, setOfferingBlock] = useState(false);
 
   const goHome = () => navigation.popTo('Tabs', { screen: 'Home' });
 
   function finish(thanks: string) {
     showToast.success(thanks);
     setOrder(null);
-    goHome();
+    if (review && review.stars <= UNHAPPY_STARS) setOfferingBlock(true);
+    else goHome();
   }
 
   const send = useReviewAndTip(job.id, booking.review, {
@@ -85,14 +94,18 @@ function ReviewAndTipForm({
     >
       <ReviewIntro job={job} booking={booking} />
       {!tipOnly && <ReviewFields control={control} name={name} />}
-      {canTip(job) && <TipFields control={control} name={name} pricePaise={pricePaise} optional={!tipOnly} />}
+      <TransferNotice requestId={job.id} />
+      {canTip(job) && !tipIsOnItsWay && (
+        <TipFields control={control} name={name} pricePaise={pricePaise} optional={!tipOnly} />
+      )}
       {order && (
         <PaymentSheet
           order={order}
-          onClose={() => setOrder(null)}
+          onClose={() => (tipIsOnItsWay ? finish(t('reviews.tip.onItsWay', { name })) : setOrder(null))}
           onPaid={() => finish(t('reviews.tip.sent', { amount, name }))}
         />
       )}
+      {offeringBlock && <BlockDialog person={booking.helper} onClose={goHome} />}
       <DiscardGuard unsaved={unsaved} />
     </Screen>
   );

@@ -16,6 +16,10 @@ export const jobs = {
       body: "We'll tell you when an offer comes. You can chat with them now.",
     },
     choosing: { title: 'Choose your helper', body: 'Compare the offers, then accept and fund one to book.' },
+    transferSent: {
+      title: 'Almost booked',
+      body: "You needn't do anything more. We'll tell you when your money is here.",
+    },
     invited: {
       title: '{{name}} needs a hand',
       body: 'Offer your price, or chat first if you have questions.',
@@ -59,8 +63,8 @@ export const jobs = {
     cancelled: { title: 'This job was cancelled', body: 'It will not go ahead.' },
     expired: { title: 'This request expired', body: 'Nobody was booked in time.' },
   },
-  expires: 'Expires: {{when}}',
-  autoCompletes: 'Completes and pays by itself: {{when}}',
+  expires: 'Request expires: {{when}}',
+  autoCompletes: 'Completes by itself: {{when}}',
   actions: {
     book: 'View offer',
     offer: 'Make offer',
@@ -74,9 +78,10 @@ export const jobs = {
     repost: 'Post again',
   },
   footer: {
-    offer: '{{name}}, {{total}} in all',
+    offer: '{{name}} · {{total}} with the fee',
     viewLowest: 'View lowest offer',
     pays: "This pays {{amount}} to {{name}} and can't be undone",
+    paysAndSettles: 'This pays {{amount}} to {{name}} and closes the dispute',
     notStarted: 'You can complete once the work has started',
   },
   money: {
@@ -133,7 +138,6 @@ export const jobs = {
   pin: {
     title: 'Correct the pin',
     hint: `Move the pin by up to ${limits.pinCorrectionMetres / 1000} km, or mend the address.`,
-    address: 'Flat, building and landmark',
     saved: 'The address is corrected',
   },
   arrival: {

@@ -29,6 +29,7 @@ export const reviews = {
     next: 'You pay the {{amount}} tip next',
     send: 'Send tip',
     sent: 'Your {{amount}} tip is with {{name}}',
+    onItsWay: '{{name}} gets your tip once we have checked the transfer',
     unpaid: "Your review is saved. The tip isn't paid yet",
   },
 } as const;

@@ -17,6 +17,7 @@ export const jobs: Translation<typeof english> = {
       body: 'ऑफ़र आते ही हम बताएँगे। आप उनसे अभी चैट कर सकते हैं।',
     },
     choosing: { title: 'अपना मददगार चुनें', body: 'ऑफ़र देखें, फिर किसी एक का भुगतान करके बुक करें।' },
+    transferSent: { title: 'बुकिंग बस होने वाली है', body: 'आपको और कुछ नहीं करना है। पैसे पहुँचते ही हम बताएँगे।' },
     invited: { title: '{{name}} को मदद चाहिए', body: 'अपना दाम बताएँ, या कुछ पूछना हो तो पहले चैट करें।' },
     offered: { title: 'आपका ऑफ़र {{name}} के पास है', body: 'जवाब आते ही हम आपको बताएँगे।' },
     countered: { title: '{{name}} ने दूसरा दाम सुझाया', body: 'इसे मानें, या नया ऑफ़र दें।' },
@@ -45,8 +46,8 @@ export const jobs: Translation<typeof english> = {
     cancelled: { title: 'यह काम रद्द हो गया', body: 'यह अब नहीं होगा।' },
     expired: { title: 'इस अनुरोध का समय निकल गया', body: 'समय रहते कोई बुक नहीं हुआ।' },
   },
-  expires: '{{when}} तक खुला है',
-  autoCompletes: 'अपने आप पूरा होकर भुगतान: {{when}}',
+  expires: 'अनुरोध {{when}} तक खुला है',
+  autoCompletes: 'अपने आप पूरा होगा: {{when}}',
   actions: {
     book: 'ऑफ़र देखें',
     offer: 'ऑफ़र दें',
@@ -60,9 +61,10 @@ export const jobs: Translation<typeof english> = {
     repost: 'फिर से डालें',
   },
   footer: {
-    offer: '{{name}}, कुल {{total}}',
+    offer: '{{name}} · शुल्क समेत {{total}}',
     viewLowest: 'सबसे कम ऑफ़र देखें',
     pays: 'इससे {{name}} को {{amount}} मिलेंगे, जो वापस नहीं होंगे',
+    paysAndSettles: 'इससे {{name}} को {{amount}} मिलेंगे और विवाद बंद हो जाएगा',
     notStarted: 'काम शुरू होने के बाद इसे दबा सकेंगे',
   },
   money: {
@@ -119,7 +121,6 @@ export const jobs: Translation<typeof english> = {
   pin: {
     title: 'पिन ठीक करें',
     hint: `पिन को ${limits.pinCorrectionMetres / 1000} किमी तक खिसकाएँ, या पता सुधारें।`,
-    address: 'फ़्लैट, बिल्डिंग और लैंडमार्क',
     saved: 'पता ठीक हो गया',
   },
   arrival: {

@@ -32,6 +32,7 @@ export const reviews: Translation<typeof english> = {
     next: 'इसके बाद आप {{amount}} की टिप का भुगतान करेंगे',
     send: 'टिप भेजें',
     sent: 'आपकी {{amount}} की टिप {{name}} को मिल गई',
+    onItsWay: 'ट्रांसफ़र की जाँच होते ही आपकी टिप {{name}} को मिल जाएगी',
     unpaid: 'आपका रिव्यू सेव हो गया है। टिप का भुगतान अभी नहीं हुआ',
   },
 };

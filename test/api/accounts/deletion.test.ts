@@ -2,7 +2,7 @@ import { getMe, signIn } from '@oddjobs/core/api/accounts';
 import { listMessages, sendMessage } from '@oddjobs/core/api/chat';
 import { getHelperProfile } from '@oddjobs/core/api/helpers';
 import { completeJob, openDispute } from '@oddjobs/core/api/jobs';
-import { getThread } from '@oddjobs/core/api/matching';
+import { getThread, postRequest } from '@oddjobs/core/api/matching';
 import { registerDevice } from '@oddjobs/core/api/notifications';
 import { confirmOrder, createBookingOrder, createTipOrder } from '@oddjobs/core/api/payments';
 import { deleteAccount } from '@oddjobs/core/api/personal-data';
@@ -10,9 +10,9 @@ import { listHelperReviews, writeReview } from '@oddjobs/core/api/reviews';
 import { blockUser, report } from '@oddjobs/core/api/safety';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { fund, post } from '../../../dev/server/people/errands';
+import { draftRequest, fund, post } from '../../../dev/server/people/errands';
 import { balancesOf } from '../../support/books';
-import { keyed, matchesOf, outcome, statusOf, viewOf } from '../../support/checks';
+import { keyed, matchesOf, outcome, statusOf, viewOf, waitingForLocks } from '../../support/checks';
 import { freshSpot, jobAt, newCustomer, newHelper, yardJob } from '../../support/scenes';
 import { serverForFile } from '../../support/server-for-file';
 
@@ -152,4 +152,28 @@ test('a helper who leaves while the customer pays is either booked or gone, neve
     ['hasLiveJobs', 'ok', 'Booked'],
     ['ok', 'offerGone', 'Open'],
   ]);
+});
+
+test.each([
+  ['leaving', 'posting'],
+  ['posting', 'leaving'],
+])('a helper is left with no open match when %s is under way as %s starts', async (...order) => {
+  const spot = freshSpot();
+  const [customer, helper] = [await newCustomer(server), await newHelper(server, spot)];
+  const body = await draftRequest(customer, yardJob(spot));
+  const start = {
+    leaving: () => leave(helper),
+    posting: () => outcome(customer.call(postRequest, { body })),
+  };
+
+  const calls = [];
+  await server.db.transaction().execute(async (db) => {
+    // Both write to this table near their end.
+    await sql`lock table notifications in share mode`.execute(db);
+    for (const name of order) await waitingForLocks(server, calls.push(start[name]()));
+  });
+
+  expect(await Promise.all(calls)).toEqual(['ok', 'ok']);
+  const matches = await matchesOf({ customer, params: { requestId: body.id } });
+  expect(matches.filter(({ closed }) => !closed)).toEqual([]);
 });

@@ -42,13 +42,15 @@ export function rankingQuery(db: Database, $: Slots<{ requestId: string; wanted:
     from requests where id = ${$.requestId}
   )::uuid[]`;
 
+  // The lock keeps a chosen helper from being deleted or suspended until their match can be seen.
   return selectCandidates(db, $.requestId, shortlist)
     .where(suitsWithin(kmToJob))
     .where(sql<boolean>`(select ${isFree})`)
     .orderBy('askedFor', 'desc')
     .orderBy('score', 'desc')
     .orderBy('userId')
-    .limit($.wanted);
+    .limit($.wanted)
+    .forKeyShare('helperProfiles');
 }
 
 /** The best eligible helpers who are not yet matched to a request, exactly as the score orders them. */

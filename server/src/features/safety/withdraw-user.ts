@@ -4,25 +4,19 @@ import { advance } from '../jobs/advance';
 import { replaceHelper } from '../matching/closing';
 import { lockRequest } from '../requests/request';
 
-/**
- * Takes a locked user out of the marketplace, on deletion or suspension: signs them out, stops their matching,
- * cancels their Open requests and withdraws their offers. Booked jobs are left as they are.
- */
-export async function withdrawUser(
-  tx: Tx,
-  user: { id: string; authUid: string },
-  actor: 'customer' | 'operator',
-) {
+type Actor = 'customer' | 'operator';
+
+async function leaveOpenRequests(tx: Tx, userId: string, actor: Actor) {
   const { db } = tx;
   const involvements = await db
     .selectFrom('requests')
     .select('id as requestId')
-    .where((eb) => eb.and({ customerId: user.id, status: 'Open' }))
+    .where((eb) => eb.and({ customerId: userId, status: 'Open' }))
     .union(
       db
         .selectFrom('matches')
         .select('requestId')
-        .where('helperId', '=', user.id)
+        .where('helperId', '=', userId)
         .where('closedAt', 'is', null),
     )
     .orderBy('requestId')
@@ -31,9 +25,25 @@ export async function withdrawUser(
   for (const { requestId } of involvements) {
     const request = await lockRequest(tx, requestId);
     if (request.status !== 'Open') continue;
-    if (request.customerId === user.id) await advance(tx, request, { actor, action: 'cancel' });
-    else await replaceHelper(tx, request, user.id);
+    if (request.customerId === userId) await advance(tx, request, { actor, action: 'cancel' });
+    else await replaceHelper(tx, request, userId);
   }
-  await db.updateTable('helperProfiles').set({ active: false }).where('userId', '=', user.id).execute();
+}
+
+/** Unlike the update alone, `for update` waits for the rankings that have chosen this helper. */
+async function stopMatching({ db }: Tx, userId: string) {
+  await db.selectFrom('helperProfiles').select('userId').where('userId', '=', userId).forUpdate().execute();
+  await db.updateTable('helperProfiles').set({ active: false }).where('userId', '=', userId).execute();
+}
+
+/**
+ * Takes a locked user out of the marketplace, on deletion or suspension: signs them out, stops their matching,
+ * cancels their Open requests and withdraws their offers. Booked jobs are left as they are.
+ */
+export async function withdrawUser(tx: Tx, user: { id: string; authUid: string }, actor: Actor) {
+  // Requests are always locked before profiles, so a second round leaves those that were matched meanwhile.
+  await leaveOpenRequests(tx, user.id, actor);
+  await stopMatching(tx, user.id);
+  await leaveOpenRequests(tx, user.id, actor);
   await signOutEverywhere(tx, user);
 }

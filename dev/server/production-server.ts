@@ -67,7 +67,7 @@ export async function startProductionServer(settings: Record<string, string>) {
     pid: child.pid,
     complaints,
     /** Resolves with the exit code and signal. SIGKILL plays a crash. */
-    stop(signal = 'SIGTERM') {
+    stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);
       return exited;
     },

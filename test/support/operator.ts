@@ -1,20 +1,28 @@
 import { randomUUID } from 'node:crypto';
 import { addOperator } from '@oddjobs/server/backoffice/operators/accounts';
-import { parse } from 'node-html-parser';
+import type { Database } from '@oddjobs/server/platform/database/database';
+import { parse, type HTMLElement } from 'node-html-parser';
+
+type Fields = Record<string, string>;
+
+interface Sending {
+  form?: Fields;
+  headers?: Fields;
+}
 
 export const OPERATOR_PASSWORD = 'ledgers before lunch';
 
-const wordsOf = (element) => element?.structuredText.replace(/\s+/g, ' ').trim();
+const wordsOf = (element: HTMLElement | null) => element?.structuredText.replace(/\s+/g, ' ').trim();
 
 /** What a browser would send for a form that nobody has touched. */
-const valuesOf = (form) =>
+const valuesOf = (form: HTMLElement): Fields =>
   Object.fromEntries(
     form
       .querySelectorAll('input, textarea')
-      .map((control) => [control.getAttribute('name'), control.getAttribute('value') ?? control.text]),
+      .map((control) => [control.getAttribute('name') ?? '', control.getAttribute('value') ?? control.text]),
   );
 
-async function readPage(response, path) {
+async function readPage(response: Response, path: string) {
   const html = await response.text();
   const document = parse(html);
   const forms = document.querySelectorAll('form[method="post"]').map(valuesOf);
@@ -30,7 +38,7 @@ async function readPage(response, path) {
     forms,
     intents: forms.flatMap(({ intent }) => intent ?? []),
     /** The address of the first link whose text has these words. */
-    link: (words) =>
+    link: (words: string) =>
       document
         .querySelectorAll('main a')
         .find((link) => link.text.includes(words))
@@ -39,8 +47,8 @@ async function readPage(response, path) {
 }
 
 /** Uses the back office over HTTP as a browser would. Paths start with /backoffice. */
-export function browse(serverUrl, cookie = '') {
-  async function send(path, { form, headers } = {}) {
+export function browse(serverUrl: string, cookie = '') {
+  async function send(path: string, { form, headers }: Sending = {}) {
     const response = await fetch(serverUrl + path, {
       redirect: 'manual',
       ...(form && { method: 'POST', body: new URLSearchParams(form) }),
@@ -50,17 +58,18 @@ export function browse(serverUrl, cookie = '') {
     return response;
   }
 
-  async function open(path, request) {
+  async function open(path: string, request?: Sending): ReturnType<typeof readPage> {
     const response = await send(path, request);
     const page = await readPage(response, path);
-    return response.headers.has('location') ? open(response.headers.get('location')) : page;
+    const next = response.headers.get('location');
+    return next ? open(next) : page;
   }
 
   /** One of a page's forms, filled in. Sending it again is a double submit, and so a safe retry. */
-  async function fill(path, intent, fields = {}) {
+  async function fill(path: string, intent: string, fields: Fields = {}) {
     const page = await open(path);
     const form = page.forms.find((values) => values.intent === intent);
-    if (!form) throw new Error(`${path} (${page.status}) offers no ${intent}, only [${page.intents}]`);
+    if (!form) throw new Error(`${path} (${page.status}) offers no ${intent}, only [${page.intents.join()}]`);
     return { ...form, reason: form.reason || 'Agreed on the phone', ...fields };
   }
 
@@ -69,9 +78,9 @@ export function browse(serverUrl, cookie = '') {
     open,
     fill,
     cookie: () => cookie,
-    signIn: (form) => open('/backoffice/sign-in', { form }),
+    signIn: (form: Fields) => open('/backoffice/sign-in', { form }),
     /** Fills a form in, sends it and gives the page that follows. Throws if it is refused. */
-    async act(path, intent, fields) {
+    async act(path: string, intent: string, fields?: Fields) {
       const page = await open(path, { form: await fill(path, intent, fields) });
       if (!page.outcome?.startsWith('Done.')) throw new Error(`${intent} (${page.status}): ${page.outcome}`);
       return page;
@@ -79,8 +88,8 @@ export function browse(serverUrl, cookie = '') {
   };
 }
 
-/** A new operator, signed in. `server` has a `url` and a `db`. */
-export async function newOperator(server) {
+/** A new operator, signed in. */
+export async function newOperator(server: { url: string; db: Database }) {
   const account = { name: 'Meera Nair', email: `${randomUUID()}@example.com`, password: OPERATOR_PASSWORD };
   await addOperator(server.db, account);
   const operator = { ...account, ...browse(server.url) };

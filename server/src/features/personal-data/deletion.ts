@@ -64,21 +64,23 @@ async function eraseIdentity({ db, now }: Tx, userId: string) {
     .execute();
 }
 
-/** Payout details outlive this until all that is owed has been paid. */
+/** Deletes a locked user's account. Payout details outlive this until all that is owed has been paid. */
+export async function eraseAccount(tx: Tx, user: { id: string; authUid: string }) {
+  // Withdrawing locks every request that could still be booked, so the check below cannot be overtaken.
+  await withdrawUser(tx, user, 'customer');
+  const liveJob = await tx.db
+    .selectFrom('requests')
+    .select('id')
+    .where(statusIn(liveStatuses))
+    .where((eb) => eb.or({ customerId: user.id, bookedHelperId: user.id }))
+    .executeTakeFirst();
+  if (liveJob) refuse('hasLiveJobs');
+
+  await eraseContent(tx, user.id);
+  await eraseIdentity(tx, user.id);
+}
+
 export async function deleteAccount(context: Context, userId: string, password: string) {
   await requirePassword(context, userId, password);
-  await transact(context, async (tx) => {
-    // Withdrawing locks every request that could still be booked, so the check below cannot be overtaken.
-    await withdrawUser(tx, await lockUser(tx, userId), 'customer');
-    const liveJob = await tx.db
-      .selectFrom('requests')
-      .select('id')
-      .where(statusIn(liveStatuses))
-      .where((eb) => eb.or({ customerId: userId, bookedHelperId: userId }))
-      .executeTakeFirst();
-    if (liveJob) refuse('hasLiveJobs');
-
-    await eraseContent(tx, userId);
-    await eraseIdentity(tx, userId);
-  });
+  await transact(context, async (tx) => eraseAccount(tx, await lockUser(tx, userId)));
 }

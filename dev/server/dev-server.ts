@@ -24,7 +24,12 @@ export async function startDevServer(databaseUrl: string, address: { host: strin
 
   const standIns = createStandIns(databaseUrl);
   standIns.gateway.sendRefund = sendFakeRefund;
-  const server = await buildServer({ ...standIns, log, media: createDiskMediaStore(MEDIA_DIR) });
+  const server = await buildServer({
+    ...standIns,
+    log,
+    media: createDiskMediaStore(MEDIA_DIR),
+    sweepsEachMinute: true,
+  });
   serveControls(server, standIns);
   server.http.addHook('onRequest', ({ ip, routeOptions }, _reply, done) => {
     done(

@@ -27,10 +27,12 @@ export interface Parts {
   media: MediaStore;
   operatorContact: OperatorContact;
   push: PushSender;
+  /** Without it, nothing falls due until `sweep` is called. */
+  sweepsEachMinute: boolean;
 }
 
 /** What every action works with. */
-export interface Context extends Omit<Parts, 'database' | 'http'> {
+export interface Context extends Omit<Parts, 'database' | 'http' | 'sweepsEachMinute'> {
   db: Database;
   rates: RateLimits;
   signals: Signals;

@@ -60,6 +60,7 @@ const { http } = await buildServer({
     settings.PUSH_SENDER === 'expo'
       ? createExpoPushSender({ url: 'https://exp.host', accessToken: settings.EXPO_ACCESS_TOKEN }, log)
       : inAppOnly,
+  sweepsEachMinute: true,
 });
 
 process.off('uncaughtException', failToStart);

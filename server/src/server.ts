@@ -68,7 +68,7 @@ function taskList(context: Context) {
 export type Server = Awaited<ReturnType<typeof buildServer>>;
 
 /** Builds the server on a prepared database. `http.listen()` opens it, and `http.close()` ends all of it. */
-export async function buildServer({ database, http: httpSettings, ...parts }: Parts) {
+export async function buildServer({ database, http: httpSettings, sweepsEachMinute, ...parts }: Parts) {
   const log = withSafeErrors(parts.log);
   const { db, pool } = openDatabase(database);
   const signals = await openSignals(database, log);
@@ -91,7 +91,7 @@ export async function buildServer({ database, http: httpSettings, ...parts }: Pa
   if (httpSettings.metricsToken) serveMetrics(http, pool, httpSettings.metricsToken);
   for (const feature of features) feature.routes?.(route, context, http);
 
-  const stopWorker = startWorker(database, taskList(context), log);
+  const stopWorker = startWorker({ database, sweepsEachMinute, taskList: taskList(context) }, log);
   http.addHook('onClose', async () => {
     await stopWorker();
     await signals.close();

@@ -22,4 +22,5 @@ export const createStandIns = (databaseUrl: string) =>
     media: createFakeMediaStore(),
     operatorContact: { name: 'Odd Jobs Demo', email: 'help@example.com', address: 'MG Road, Bengaluru' },
     push: createFakePushSender(),
+    sweepsEachMinute: false,
   }) satisfies Parts;

@@ -1,5 +1,12 @@
 import { addAbortListener, once } from 'node:events';
-import { Logger as WorkerLogger, run, runMigrations, type Job, type TaskList } from 'graphile-worker';
+import {
+  Logger as WorkerLogger,
+  parseCrontab,
+  run,
+  runMigrations,
+  type Job,
+  type TaskList,
+} from 'graphile-worker';
 import { sql } from 'kysely';
 import type { Logger } from 'pino';
 import { connectionConfig, createPool, type Database, type DatabaseSettings } from './database/database';
@@ -19,11 +26,20 @@ const workerLogger = (log: Logger) =>
 export const migrateQueue = (connectionString: string, log: Logger) =>
   runMigrations({ connectionString, logger: workerLogger(log) });
 
-/** Runs queued tasks, and the sweep each minute, until the function that this gives is called. */
-export const startWorker = (settings: DatabaseSettings, taskList: TaskList, log: Logger) =>
+/** With `fill`, a server that starts after a missed minute sweeps at once. */
+const SWEEP_CRONTAB = '* * * * * sweep ?max=1&jobKey=sweep&fill=1m';
+
+interface Work {
+  database: DatabaseSettings;
+  sweepsEachMinute: boolean;
+  taskList: TaskList;
+}
+
+/** Runs queued tasks until the function that this gives is called. */
+export const startWorker = ({ database, sweepsEachMinute, taskList }: Work, log: Logger) =>
   keepRunning('The task worker', log, async (stopping) => {
     const pgPool = createPool({
-      ...connectionConfig(settings),
+      ...connectionConfig(database),
       max: 3,
       maxLifetimeSeconds: CONNECTION_LIFE_SECONDS,
     });
@@ -31,7 +47,7 @@ export const startWorker = (settings: DatabaseSettings, taskList: TaskList, log:
       const runner = await run({
         pgPool,
         taskList,
-        crontab: '* * * * * sweep ?max=1&jobKey=sweep',
+        parsedCronItems: sweepsEachMinute ? parseCrontab(SWEEP_CRONTAB) : [],
         concurrency: 3,
         noHandleSignals: true,
         logger: workerLogger(log),

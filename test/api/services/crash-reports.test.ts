@@ -1,7 +1,7 @@
 import { reportCrash } from '@oddjobs/core/api/diagnostics';
 import { dateInIndia } from '@oddjobs/core/time';
-import { millisecondsInDay } from 'date-fns/constants';
 import { expect, test } from 'vitest';
+import { DAY } from '../../support/checks';
 import { newCustomer } from '../../support/scenes';
 import { serverForFile } from '../../support/server-for-file';
 
@@ -18,9 +18,9 @@ test('crashes are counted by day, under no user, and erased after 90 days', asyn
     { ...crash, count: 2, day: dateInIndia(server.clock.now()), fingerprint: expect.any(Buffer) },
   ]);
 
-  await server.passTime(89 * millisecondsInDay);
+  await server.passTime(89 * DAY);
   expect(await stored()).toHaveLength(1);
-  await server.passTime(millisecondsInDay);
+  await server.passTime(DAY);
   expect(await stored()).toEqual([]);
 });
 

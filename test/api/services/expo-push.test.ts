@@ -4,13 +4,13 @@ import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { createGunzip } from 'node:zlib';
 import { createExpoPushSender } from '@oddjobs/server/platform/push/expo-push-sender';
-import { millisecondsInMinute as MINUTE } from 'date-fns/constants';
 import { afterAll, expect, test } from 'vitest';
+import { MINUTE } from '../../support/checks';
 import { jobAt } from '../../support/scenes';
 import { serverForFile } from '../../support/server-for-file';
 import { addPhone, eventually, keptLog, phonesOf, say } from './support';
 
-// Expo's push service as its documentation describes it. A token's name says what becomes of its pushes.
+// Expo's push service in the shapes that its SDK reads. A token's name says what becomes of its pushes.
 const expo = { down: false, accepted: [], receipts: {} };
 const token = (name) => `ExponentPushToken[${name}]`;
 const unregistered = (to) => ({

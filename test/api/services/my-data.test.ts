@@ -6,8 +6,8 @@ import { writeReview } from '@oddjobs/core/api/reviews';
 import { report } from '@oddjobs/core/api/safety';
 import { startBatch } from '@oddjobs/server/features/money/batches';
 import { transact } from '@oddjobs/server/platform/transaction';
-import { addDays } from 'date-fns';
 import { expect, test } from 'vitest';
+import { DAY, fromNow, keyed } from '../../support/checks';
 import { jobAt, newCustomer } from '../../support/scenes';
 import { serverForFile } from '../../support/server-for-file';
 import { addPhone, say } from './support';
@@ -17,8 +17,7 @@ const server = await serverForFile();
 test("a download has what is the user's own, and nothing private of the other person's", async () => {
   const { customer, helper, spot, params } = await jobAt(server, 'Completed');
   const another = (stage) => jobAt(server, stage, { customer, helper, spot });
-  const act = (person, endpoint, params, body) =>
-    person.call(endpoint, { params, body: { key: randomUUID(), ...body } });
+  const act = (person, endpoint, params, body) => person.call(endpoint, { params, body: keyed(body) });
   const [offered, booked, arrived] = [
     await another('Offered'),
     await another('Booked'),
@@ -27,7 +26,7 @@ test("a download has what is the user's own, and nothing private of the other pe
 
   await act(customer, writeReview, params, { stars: 4, comment: 'Neat work' });
   await act(customer, counterOffer, { offerId: offered.offerId }, { amountPaise: 450_00 });
-  await act(helper, proposeTime, booked.params, { startsAt: addDays(new Date(), 2).toISOString() });
+  await act(helper, proposeTime, booked.params, { startsAt: fromNow(server, 2 * DAY) });
   await act(customer, openDispute, arrived.params, { reason: 'He left at once' });
   await act(helper, report, undefined, {
     subject: { kind: 'person', id: customer.id },

@@ -1,5 +1,8 @@
 import { signOut, updateMe } from '@oddjobs/core/api/accounts';
 import { completeJob } from '@oddjobs/core/api/jobs';
+import { deleteAccount } from '@oddjobs/core/api/personal-data';
+import { notify } from '@oddjobs/server/features/notifications/notify';
+import { transact } from '@oddjobs/server/platform/transaction';
 import { afterAll, expect, test } from 'vitest';
 import { createFakePushSender } from '../../../dev/server/stand-ins/fake-push-sender';
 import { freshSpot, jobAt, newCustomer, newHelper } from '../../support/scenes';
@@ -80,4 +83,14 @@ test('a phone stops getting pushes when the app is removed, its user signs out, 
 
   await relative.call(signOut);
   expect(await phonesOf(server, relative)).toBe(0);
+});
+
+test('a deleted account is told nothing', async () => {
+  const [gone, staying] = [await newCustomer(server), await newCustomer(server)];
+  await gone.call(deleteAccount, { body: { password: gone.password } });
+  const notices = [gone, staying].map(({ id }) => ({ userId: id, kind: 'reportClosed' }));
+  await transact(server.context, (tx) => notify(tx, ...notices));
+
+  const told = server.db.selectFrom('notifications').select('userId').where('kind', '=', 'reportClosed');
+  expect(await told.execute()).toEqual([{ userId: staying.id }]);
 });

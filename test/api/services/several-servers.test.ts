@@ -3,7 +3,6 @@ import { listMessages } from '@oddjobs/core/api/chat';
 import { SOCKET_SIGNED_OUT } from '@oddjobs/core/api/socket';
 import { lockUser } from '@oddjobs/server/features/accounts/users';
 import { withdrawUser } from '@oddjobs/server/features/safety/withdraw-user';
-import { sharedRates } from '@oddjobs/server/platform/rate-limits';
 import { transact } from '@oddjobs/server/platform/transaction';
 import { prepareDatabase } from '@oddjobs/server/prepare-database';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
@@ -75,7 +74,7 @@ test.for(Object.keys(waysOut))("%s closes the session's sockets on every server"
 test('wrong passwords are counted across servers', async () => {
   const { email, password } = await newCustomer(first);
   const tryOn = (server, password) => server.nobody.call(signIn, { body: { email, password } });
-  for (let tries = 0; tries < sharedRates.passwordsByAccount.points; tries++) {
+  for (let tries = 0; tries < 10; tries++) {
     await expect(tryOn(tries % 2 ? first : second, 'a wrong guess')).rejects.toMatchObject({
       code: 'invalidInput',
     });

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { getMessage, markThreadRead } from '@oddjobs/core/api/chat';
 import { SOCKET_SIGNED_OUT } from '@oddjobs/core/api/socket';
 import { limits } from '@oddjobs/core/limits';
-import { callsByAccount } from '@oddjobs/server/platform/rate-limits';
 import { expect, test } from 'vitest';
 import { post } from '../../../dev/server/people/errands';
 import { freshSpot, jobAt, newCustomer, newHelper, yardJob } from '../../support/scenes';
@@ -96,6 +95,7 @@ test("frames count towards the account's calls in a minute", async () => {
   let answered = 0;
   while (await socket.ping().catch(() => false)) answered++;
 
-  expect(answered).toBe(callsByAccount.points - 2);
+  // Signing in took two.
+  expect(answered).toBe(1200 - 2);
   expect((await socket.closed).reason).toBe('tooManyTries');
 });

@@ -109,7 +109,7 @@ export const legal = {
       {
         heading: 'Who else sees it',
         paragraphs: [
-          'Our staff can see accounts, jobs, photos, chats, reports and payment details, in order to settle problems and move money. We give information to the authorities when the law requires it.',
+          'Our staff can see accounts, jobs, photos, chats, reports and payment details, in order to settle problems and move money. What they decide, and why, is kept on record. We give information to the authorities when the law requires it.',
           "Our mail provider gets your email when we send a reset code or a notice about your account. If you pay online, Razorpay handles the payment. If push notifications are on, Expo and Google or Apple carry them: they hold a first name, a job's title, an amount or a note from us, and never what you wrote in chat.",
         ],
       },

@@ -1,12 +1,6 @@
 import type { Tx } from '../../context';
 import type { Payout } from '../../payments/payouts';
-import { findUser } from '../accounts/users';
-import { notify, type Notice } from '../notifications/notify';
-
-/** Money outlives an account, whose list of notifications must stay empty. */
-export async function tell(tx: Tx, notice: Notice) {
-  if (!(await findUser(tx.db, notice.userId)).deletedAt) await notify(tx, notice);
-}
+import { notify } from '../notifications/notify';
 
 const news = {
   earnings: { paid: 'payoutSent', failed: 'payoutFailed' },
@@ -14,7 +8,7 @@ const news = {
 } as const;
 
 export const tellPayee = (tx: Tx, { kind, state, batchId, userId, requestId, amountPaise, note }: Payout) =>
-  tell(tx, {
+  notify(tx, {
     userId,
     kind: news[kind][state === 'Paid' ? 'paid' : 'failed'],
     requestId: requestId ?? undefined,

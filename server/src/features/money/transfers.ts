@@ -3,7 +3,7 @@ import type { BankDetails } from '@oddjobs/core/fields/bank';
 import type { Tx } from '../../context';
 import { findOrder } from '../../payments/orders';
 import { receiveMoney } from '../jobs/receive-money';
-import { tell } from './tell';
+import { notify } from '../notifications/notify';
 
 /** The customer is told, and can give another reference or the same one again. */
 export async function rejectClaim(tx: Tx, claimId: string, note?: string) {
@@ -15,7 +15,7 @@ export async function rejectClaim(tx: Tx, claimId: string, note?: string) {
     .executeTakeFirst();
   if (!claim) refuse('wrongState');
   const { customerId, requestId } = await findOrder(tx.db, claim.orderId);
-  await tell(tx, { userId: customerId, kind: 'transferRejected', requestId, note });
+  await notify(tx, { userId: customerId, kind: 'transferRejected', requestId, note });
   return { reference: claim.reference, customerId, requestId };
 }
 

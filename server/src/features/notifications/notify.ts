@@ -1,6 +1,7 @@
 import type { NotificationKind } from '@oddjobs/core/api/notifications';
 import { sql, type Expression, type QueryCreator } from 'kysely';
 import type { Context, Tx } from '../../context';
+import { prepared, type Slots } from '../../platform/database/prepared';
 import type { DB } from '../../platform/database/tables';
 
 export interface Notice {
@@ -29,15 +30,34 @@ export function announce({ signals, nudgePushes }: Context, { userId, requestId,
   if (pushAt) nudgePushes();
 }
 
+/** Money and reports outlive an account, whose list of notifications must stay empty. */
+const insertNotices = prepared((db, $: Slots<{ json: string; now: Date }>) =>
+  db
+    .insertInto('notifications')
+    .columns([
+      'userId',
+      'kind',
+      'requestId',
+      'matchId',
+      'actorId',
+      'amountPaise',
+      'note',
+      'createdAt',
+      'pushAt',
+    ])
+    .expression(
+      sql`
+        select notice.*, ${$.now}, ${pushAt(sql`"userId"`, $.now)}
+        from json_to_recordset(${$.json}) as notice (
+          "userId" uuid, kind text, "requestId" uuid, "matchId" uuid, "actorId" uuid, "amountPaise" bigint, note text)
+        where (select deleted_at from users where id = "userId") is null`,
+    )
+    .returning(['userId', 'requestId', 'pushAt']),
+);
+
 export async function notify(tx: Tx, ...notices: Notice[]) {
   if (notices.length === 0) return;
-  const stored = await tx.db
-    .insertInto('notifications')
-    .values(
-      notices.map((notice) => ({ ...notice, createdAt: tx.now, pushAt: pushAt(notice.userId, tx.now) })),
-    )
-    .returning(['userId', 'requestId', 'pushAt'])
-    .execute();
+  const stored = await insertNotices(tx.db, { json: JSON.stringify(notices), now: tx.now });
   tx.afterCommit(() => stored.forEach((notification) => announce(tx, notification)));
 }
 

@@ -94,7 +94,7 @@ export const queues: Queue[] = [
         waiting
           .innerJoin('users', 'users.id', 'customerId')
           .select(['receipts.id', 'name', 'receivedAt as createdAt']),
-      describe: describeRefund,
+      describe: (refund) => describeRefund(refund),
     }),
   },
   {
@@ -109,7 +109,7 @@ export const queues: Queue[] = [
           .innerJoin('users', 'users.id', 'userId')
           .select(['payouts.id', 'receiptId', 'name', 'amountPaise', 'payouts.createdAt'])
           .$narrowType<{ receiptId: string }>(),
-      describe: describeRefund,
+      describe: (refund) => describeRefund(refund),
     }),
   },
 ];

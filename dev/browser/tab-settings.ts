@@ -6,6 +6,8 @@ type PositionChoice = (typeof positions)[number];
 export const tabSettings = {
   position: () => positions.find((choice) => choice === sessionStorage.getItem('dev.position')),
   setPosition: (choice: PositionChoice) => sessionStorage.setItem('dev.position', choice),
+  /** Off, the tab is like an Android build with no Maps key. */
+  hasMap: () => sessionStorage.getItem('dev.map') !== 'off',
   clockOffsetMs: () => Number(sessionStorage.getItem('dev.clockOffsetMs')),
   setNow: (now: Date) => sessionStorage.setItem('dev.clockOffsetMs', String(now.getTime() - Date.now())),
 };

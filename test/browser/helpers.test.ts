@@ -6,7 +6,7 @@ import { expect } from '@playwright/test';
 import { offer, post } from '../../dev/server/people/errands';
 import { freshSpot, newCustomer, newHelper, northOf, PASSWORD, yardJob } from '../support/scenes';
 import { test } from './support/fixtures';
-import { alerts, button, field, fill, heading, tab, text } from './support/locators';
+import { alerts, button, field, fill, heading, radio, tab, text } from './support/locators';
 import { pickFiles } from './support/posting';
 
 const checkbox = (page, name) => page.getByRole('checkbox', { name });
@@ -59,7 +59,7 @@ test('the wizard checks each step, resumes after a restart and turns helper mode
   await expect(text(page, 'Maharashtra')).toBeVisible();
   await goOn();
 
-  await page.getByRole('radio', { name: 'Bank account' }).click();
+  await radio(page, 'Bank account').click();
   await fill(page, { 'Account number': '1234 5678 9012', IFSC: 'hdfc' });
   await button(page, 'Start helping').click();
   await expect(alerts(page)).toHaveText([/An IFSC has 11 characters/]);
@@ -96,6 +96,10 @@ test('Helper settings edits a step, wants the password for payouts, and pauses w
   await expect(button(page, /^Work area/)).toContainText('Within 4 km of');
 
   await button(page, /^Payout details/).click();
+  await radio(page, 'Bank account').click();
+  await button(page, 'Save').click();
+  await expect(field(page, 'Account number')).toBeFocused();
+  await radio(page, 'UPI').click();
   await fill(page, { 'UPI ID': ' Ravi@OKbank ', Password: 'not my password' });
   await button(page, 'Save').click();
   await expect(text(page, "That password isn't right")).toBeVisible();
@@ -130,7 +134,7 @@ test('a helper volunteers for a nearby job, and the customer sees their profile 
   const page = await openApp(newcomer, { role: 'helper' });
   await button(page, /^Jobs near you/).click();
   await expect(button(page, 'I can help')).toHaveCount(2);
-  await page.getByRole('radio', { name: 'Yard' }).click();
+  await radio(page, 'Yard').click();
   await expect(page.getByRole('group')).toHaveText([/Tidy the terrace garden₹500.*km.*Yard · Any time/]);
   await button(page, 'I can help').click();
   await expect(button(page, 'Make offer')).toBeVisible();
@@ -148,4 +152,10 @@ test('a helper volunteers for a nearby job, and the customer sees their profile 
   await offer(newcomer, matches.find(({ helperId }) => helperId === newcomer.id).id, { amountPaise: 450_00 });
   await button(customersPage, 'View offer').click();
   await expect(button(customersPage, /^Accept & fund/)).toBeVisible();
+
+  await button(customersPage, 'Back').click();
+  await button(customersPage, 'More options').click();
+  await button(customersPage, 'Block Meena').click();
+  await button(customersPage, 'Block').click();
+  await expect(heading(customersPage, 'Helper profile')).toBeHidden();
 });

@@ -80,7 +80,10 @@ test('suggestions are ranked by position, and a slow answer never replaces a new
   await expect(text(page, 'Andheri')).toBeHidden();
 });
 
-test('a position abroad, and one that never comes, each say what to do', async ({ server, openApp }) => {
+test('a position abroad, one that never comes and a missing map each leave a way on', async ({
+  server,
+  openApp,
+}) => {
   const page = await openApp(await newCustomer(server), { position: { lat: 51.5, lng: -0.12 } });
   await button(page, 'Request help').click();
   await button(page, 'Use my location').click();
@@ -97,4 +100,10 @@ test('a position abroad, and one that never comes, each say what to do', async (
   await button(page, 'Place a pin').click();
   await map(page).click();
   await expect(text(page, 'Madhya Pradesh')).toBeVisible();
+
+  await page.evaluate(() => sessionStorage.setItem('dev.map', 'off'));
+  await page.reload();
+  await button(page, 'Request help').click();
+  await expect(text(page, 'Madhya Pradesh')).toBeVisible();
+  await expect(map(page)).toBeHidden();
 });

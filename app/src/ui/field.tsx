@@ -21,6 +21,8 @@ export interface FieldWording {
   label?: string;
   hint?: string;
   optional?: boolean;
+  /** For a control so tall that an error under it would be out of sight. */
+  errorAbove?: boolean;
 }
 
 interface FieldProps extends FieldWording {
@@ -49,8 +51,9 @@ function Problem({ code, id }: { code?: string; id?: string }) {
   );
 }
 
-export function Field({ label, hint, optional, error, aside, noteId, children }: FieldProps) {
+export function Field({ label, hint, optional, error, errorAbove, aside, noteId, children }: FieldProps) {
   const { t } = useTranslation();
+  const problem = error && <Problem id={noteId} code={error.message} />;
   return (
     <Stack gap="xs">
       {label ? (
@@ -64,8 +67,9 @@ export function Field({ label, hint, optional, error, aside, noteId, children }:
           {aside}
         </Row>
       ) : null}
+      {errorAbove && problem}
       {children}
-      {error && <Problem id={noteId} code={error.message} />}
+      {!errorAbove && problem}
       {!error && hint ? (
         <Text id={noteId} variant="small" tone="inkSoft">
           {hint}

@@ -17,6 +17,8 @@ interface ListRowProps {
   trailing?: ReactNode;
   /** Further lines. A row that can be pressed must hold no other control. */
   children?: ReactNode;
+  /** Runs the row's whole width, under the rest. */
+  footer?: ReactNode;
   onPress?: () => unknown;
   chevron?: boolean;
   danger?: boolean;
@@ -30,33 +32,41 @@ export function ListRow({
   leading,
   trailing,
   children,
+  footer,
   onPress,
   chevron = Boolean(onPress),
   danger,
   disabled,
 }: ListRowProps) {
   const content = (
-    <Row gap="md" style={styles.row}>
-      {icon && <Icon icon={icon} tone={danger ? 'danger' : 'accent'} />}
-      {leading}
-      <Stack grow gap="xs">
-        <Stack>
-          <Row wrap style={{ rowGap: 0 }}>
-            <Text variant="strong" tone={danger ? 'danger' : 'ink'} style={styles.title}>
-              {title}
-            </Text>
-            {trailing}
-          </Row>
-          {subtitle ? (
-            <Text variant="small" tone="inkSoft">
-              {subtitle}
-            </Text>
-          ) : null}
+    <>
+      <Row gap="md" style={styles.row}>
+        {icon && <Icon icon={icon} tone={danger ? 'danger' : 'accent'} />}
+        {leading}
+        <Stack grow gap="xs">
+          <Stack>
+            <Row wrap style={{ rowGap: 0 }}>
+              <Text variant="strong" tone={danger ? 'danger' : 'ink'} style={styles.title}>
+                {title}
+              </Text>
+              {trailing}
+            </Row>
+            {subtitle ? (
+              <Text variant="small" tone="inkSoft">
+                {subtitle}
+              </Text>
+            ) : null}
+          </Stack>
+          {children}
         </Stack>
-        {children}
-      </Stack>
-      {chevron && <Icon icon={ChevronRight} size={20} tone="outline" />}
-    </Row>
+        {chevron && <Icon icon={ChevronRight} size={20} tone="outline" />}
+      </Row>
+      {footer ? (
+        <Stack gap="sm" style={styles.footer}>
+          {footer}
+        </Stack>
+      ) : null}
+    </>
   );
   if (!onPress) return content;
   return (
@@ -68,6 +78,7 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: 56, paddingVertical: space.md },
+  footer: { paddingBottom: space.lg },
   title: { flexGrow: 1, flexBasis: 130 },
   target: { marginHorizontal: -space.sm, paddingHorizontal: space.sm, borderRadius: radius.control },
 });

@@ -31,7 +31,7 @@ export const createBrowserDevice = (devServer: Client, tileUrl: string | undefin
     const choice = tabSettings.position() ?? 'browser';
     return choice === 'browser' ? locate(options) : positionFromJob(devServer, choice === 'away' ? 2000 : 0);
   },
-  Map: (props) => <GridMap {...props} tileUrl={tileUrl} />,
+  Map: tabSettings.hasMap() ? (props) => <GridMap {...props} tileUrl={tileUrl} /> : null,
   DateTimeInput,
   photos,
   push,

@@ -1,5 +1,5 @@
 import { photo } from '../../support/scenes';
-import { button, fill } from './locators';
+import { button, fill, radio } from './locators';
 
 export const jpeg = (buffer = photo) => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
 
@@ -28,5 +28,5 @@ export async function describeYardJob(page, values = {}) {
     Budget: '500',
     ...values,
   });
-  await page.getByRole('radio', { name: 'Yard' }).click();
+  await radio(page, 'Yard').click();
 }

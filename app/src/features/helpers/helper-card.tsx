@@ -35,7 +35,7 @@ export function HelperRecord({ helper, distanceKm }: HelperRecordProps) {
 
 interface HelperCardProps extends HelperRecordProps {
   onPress?: () => unknown;
-  trailing?: ReactNode;
+  footer?: ReactNode;
   children?: ReactNode;
 }
 

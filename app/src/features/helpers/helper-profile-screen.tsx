@@ -2,7 +2,6 @@ import type { Thread } from '@oddjobs/core/api/matching';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
-import { useSession } from '../../session/session';
 import { Button } from '../../ui/button';
 import { Header } from '../../ui/header';
 import { Row } from '../../ui/layout';
@@ -50,13 +49,12 @@ export function HelperProfileScreen({ navigation, route }: ScreenProps<'HelperPr
   const { t } = useTranslation();
   const profile = useHelperProfile(route.params.helperId);
   const thread = useThread(route.params.matchId).data;
-  const isOwn = useSession(({ userId }) => userId === route.params.helperId);
   const leave = () => navigation.goBack();
   const header = (
     <Header
       title={t('helpers.profile.title')}
       onBack={leave}
-      actions={profile.data && !isOwn && <SafetyMenu person={profile.data} onBlocked={leave} />}
+      actions={profile.data && <SafetyMenu person={profile.data} onBlocked={leave} />}
     />
   );
   return (

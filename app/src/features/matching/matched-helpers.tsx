@@ -20,8 +20,8 @@ function MatchRow({ match: { id, helper, distanceKm, reasons, offer, unreadCount
       helper={helper}
       distanceKm={distanceKm}
       onPress={() => navigation.navigate('HelperProfile', { helperId: helper.id, matchId: id })}
+      footer={<MatchReasons role="customer" reasons={reasons} />}
     >
-      <MatchReasons role="customer" reasons={reasons} />
       {(offered || unreadCount > 0) && (
         <Row wrap>
           {offered && (

@@ -10,6 +10,7 @@ import { Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
 import { Tag } from '../../ui/tag';
 import { useJob } from '../jobs/data';
+import { useMarkRequestRead } from '../notifications/data';
 import { useRequestMatches } from './data';
 import { MatchedHelpers } from './matched-helpers';
 import { Searching } from './searching';
@@ -21,6 +22,7 @@ export function MatchingScreen({ navigation, route }: ScreenProps<'Matching'>) {
   const matches = useRequestMatches(requestId);
   // This screen follows posting, so the request is Open until we hear otherwise.
   const status = useJob(requestId).data?.status ?? 'Open';
+  useMarkRequestRead(requestId);
 
   return (
     <Screen

@@ -1,4 +1,5 @@
 import { CameraView, type CameraType } from 'expo-camera';
+import { StatusBar } from 'expo-status-bar';
 import Images from 'lucide-react-native/icons/images';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import X from 'lucide-react-native/icons/x';
@@ -54,6 +55,7 @@ export function Camera({ facing: firstFacing, onTaken, onGallery, onBroken, onCl
   return (
     <Overlay visible title={t('photos.camera')} onClose={onClose}>
       <SafeAreaView style={{ flex: 1, backgroundColor: colors.cloth }}>
+        <StatusBar style="light" />
         <Row padding="xs" justify="flex-end">
           <IconButton variant="onCloth" icon={X} label={t('common.close')} onPress={onClose} />
         </Row>

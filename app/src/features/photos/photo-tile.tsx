@@ -44,7 +44,7 @@ export function PhotoTile({ uri, uploaded, position, onPress, onRemove, ...uploa
         >
           <Icon icon={RotateCw} size={16} tone="danger" />
           <Text variant="label" tone="danger">
-            {t('common.retry')}
+            {t('photos.sendAgain')}
           </Text>
         </Touchable>
       )}

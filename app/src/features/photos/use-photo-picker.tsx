@@ -37,8 +37,9 @@ export function usePhotoPicker({ onPicked, facing = 'back', most = 1 }: Options)
     const choice = await launchImageLibraryAsync({
       allowsMultipleSelection: most > 1,
       selectionLimit: most,
-    }).catch(() => void refuseFile());
-    const files = choice?.assets ?? [];
+    }).catch(() => null);
+    if (!choice) return refuseFile();
+    const files = choice.assets ?? [];
     // Not every system's picker keeps to the limit.
     if (files.length > most) showToast.error(t('photos.tooMany', { count: most }));
     for (const { uri, width, height } of files.slice(0, most)) {

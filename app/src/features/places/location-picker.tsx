@@ -2,14 +2,16 @@ import type { Place } from '@oddjobs/core/api/places';
 import type { Point } from '@oddjobs/core/geo';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapIcon from 'lucide-react-native/icons/map';
-import { useRef, useState } from 'react';
+import { use, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { useDevice } from '../../device/device';
 import { Button } from '../../ui/button';
 import { Row, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
+import { RevealContext } from '../../ui/scroller';
 import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
 import { MapFrame } from './map-frame';
 import { PinName } from './pin-name';
 import { pointOf } from './place';
@@ -36,15 +38,30 @@ interface LocationPickerProps {
 export function LocationPicker({ value, onChange, radiusKm }: LocationPickerProps) {
   const { t } = useTranslation();
   const hasMap = useDevice().Map !== null;
+  const reveal = use(RevealContext);
+  const frame = useRef<View>(null);
   const searchBox = useRef<TextInput>(null);
   const [view, setView] = useState<MapView | null>(value && { centre: value, scale: 'street' });
   const [chosen, setChosen] = useState<Place>();
-  const position = useOwnPosition(showPin, () => searchBox.current?.focus());
+  const position = useOwnPosition(showOwnPosition, () => searchBox.current?.focus());
 
   function showPin(point: Point, place?: Place) {
     setView({ centre: point, scale: 'street' });
     setChosen(place);
     onChange(point);
+  }
+
+  // On a small screen the map would otherwise open out of sight.
+  const scrollHere = () => requestAnimationFrame(() => frame.current && reveal?.(frame.current));
+
+  function showOwnPosition(point: Point) {
+    showPin(point);
+    scrollHere();
+  }
+
+  function openMap() {
+    setView(INDIA);
+    scrollHere();
   }
 
   function choose(place: Place) {
@@ -62,7 +79,7 @@ export function LocationPicker({ value, onChange, radiusKm }: LocationPickerProp
   const area = value && radiusKm ? { centre: value, radiusMetres: radiusKm * 1000 } : undefined;
 
   return (
-    <Stack gap="sm">
+    <View ref={frame} collapsable={false} style={{ gap: space.sm }}>
       <Row wrap>
         <Button
           grow
@@ -73,13 +90,7 @@ export function LocationPicker({ value, onChange, radiusKm }: LocationPickerProp
           onPress={() => void position.locate()}
         />
         {hasMap && !view && (
-          <Button
-            grow
-            variant="secondary"
-            icon={MapIcon}
-            label={t('places.placePin')}
-            onPress={() => setView(INDIA)}
-          />
+          <Button grow variant="secondary" icon={MapIcon} label={t('places.placePin')} onPress={openMap} />
         )}
       </Row>
       {position.failure && <Notice announce tone="warn" message={t(`places.position.${position.failure}`)} />}
@@ -89,6 +100,7 @@ export function LocationPicker({ value, onChange, radiusKm }: LocationPickerProp
         onChoose={choose}
         onNotFound={(city) => setView(city ? { centre: pointOf(city), scale: 'city' } : (view ?? INDIA))}
       />
+      {value && <PinName pin={value} chosen={chosen} />}
       {hasMap && view && (
         <Stack gap="xs">
           <MapFrame
@@ -105,7 +117,6 @@ export function LocationPicker({ value, onChange, radiusKm }: LocationPickerProp
           </Text>
         </Stack>
       )}
-      {value && <PinName pin={value} chosen={chosen} />}
-    </Stack>
+    </View>
   );
 }

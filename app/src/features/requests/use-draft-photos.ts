@@ -5,10 +5,11 @@ import { Image } from 'expo-image';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/connection';
+import { codeOf } from '../../api/failure';
 import { useDevice } from '../../device/device';
 import { showToast } from '../../ui/toast';
 import { resizePhoto } from '../photos/resize';
-import { draftPhoto, type DraftForm, type DraftPhoto } from './draft';
+import { draftPhoto, withoutUploads, type DraftForm, type DraftPhoto } from './draft';
 
 /** Edits a draft's photos, starting with copies of `pastUrls`. */
 export function useDraftPhotos(form: DraftForm, pastUrls: string[]) {
@@ -44,7 +45,13 @@ export function useDraftPhotos(form: DraftForm, pastUrls: string[]) {
 
   async function issueUrl({ key }: DraftPhoto) {
     const requestId = form.getValues('album')?.requestId ?? (await openAlbum());
-    return (await call(createRequestUpload, { body: { key, requestId } })).uploadUrl;
+    try {
+      return (await call(createRequestUpload, { body: { key, requestId } })).uploadUrl;
+    } catch (failure) {
+      const wasSwept = codeOf(failure) === 'notFound';
+      if (wasSwept) form.reset(withoutUploads(form.getValues()));
+      throw failure;
+    }
   }
 
   const markUploaded = ({ key }: DraftPhoto, url: string) =>

@@ -60,7 +60,7 @@ export const helpers = {
     accountNumber: 'Account number',
     ifsc: 'IFSC',
     ifscHint: "It's in your passbook or on a cheque.",
-    current: 'We now pay you at {{account}}.',
+    current: 'Your payouts go to {{account}} at present.',
     passwordHint: 'So that nobody else can redirect your money.',
   },
   settings: {

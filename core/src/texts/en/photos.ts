@@ -13,5 +13,6 @@ export const photos = {
   uploadFailed: "The photo didn't upload. {{reason}}",
   numbered: 'Photo {{position}}',
   remove: 'Remove photo {{position}}',
+  sendAgain: 'Retry',
   retry: 'Retry photo {{position}}',
 } as const;

@@ -16,5 +16,6 @@ export const photos: Translation<typeof english> = {
   uploadFailed: 'फ़ोटो अपलोड नहीं हुई। {{reason}}',
   numbered: 'फ़ोटो {{position}}',
   remove: 'फ़ोटो {{position}} हटाएँ',
+  sendAgain: 'फिर भेजें',
   retry: 'फ़ोटो {{position}} फिर भेजें',
 };

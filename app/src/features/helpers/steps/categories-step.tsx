@@ -27,7 +27,7 @@ export function CategoriesStep({ settings, frame }: StepProps) {
       {...save.state}
       onSubmit={form.handleSubmit((values) => save.run(values))}
     >
-      <FormField control={form.control} name="categories">
+      <FormField control={form.control} name="categories" errorAbove>
         {({ value, onChange }) => (
           <Divided>
             {categoryIds.map((id) => (

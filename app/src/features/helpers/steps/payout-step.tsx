@@ -30,6 +30,7 @@ export function PayoutStep({ me, settings: { payoutMasked }, frame }: StepProps)
   const method = useWatch({ control, name: 'details.method' });
   const save = useSavePayout(savingOptions(form, frame));
   const submit = form.handleSubmit((values) => save.run(values));
+  const onlyFor = (shown: typeof method) => method !== shown && ({ display: 'none' } as const);
   const afterDetails = isChange ? { onNext: () => setFocus('password') } : { onDone: submit };
 
   return (
@@ -52,7 +53,8 @@ export function PayoutStep({ me, settings: { payoutMasked }, frame }: StepProps)
           label={t('helpers.payout.holderName')}
           onNext={() => setFocus(method === 'upi' ? 'details.upiId' : 'details.accountNumber')}
         />
-        {method === 'upi' && (
+        {/* Both stay mounted, since a failed submit looks for the first error in the order of mounting. */}
+        <Stack style={onlyFor('upi')}>
           <TextField
             control={control}
             name="details.upiId"
@@ -61,26 +63,24 @@ export function PayoutStep({ me, settings: { payoutMasked }, frame }: StepProps)
             hint={t('helpers.payout.upiIdHint')}
             {...afterDetails}
           />
-        )}
-        {method === 'bank' && (
-          <>
-            <TextField
-              control={control}
-              name="details.accountNumber"
-              kind="digits"
-              label={t('helpers.payout.accountNumber')}
-              onNext={() => setFocus('details.ifsc')}
-            />
-            <TextField
-              control={control}
-              name="details.ifsc"
-              kind="capitals"
-              label={t('helpers.payout.ifsc')}
-              hint={t('helpers.payout.ifscHint')}
-              {...afterDetails}
-            />
-          </>
-        )}
+        </Stack>
+        <Stack gap="lg" style={onlyFor('bank')}>
+          <TextField
+            control={control}
+            name="details.accountNumber"
+            kind="digits"
+            label={t('helpers.payout.accountNumber')}
+            onNext={() => setFocus('details.ifsc')}
+          />
+          <TextField
+            control={control}
+            name="details.ifsc"
+            kind="capitals"
+            label={t('helpers.payout.ifsc')}
+            hint={t('helpers.payout.ifscHint')}
+            {...afterDetails}
+          />
+        </Stack>
         {isChange && (
           <TextField
             control={control}

@@ -24,7 +24,6 @@ import { serveStaticFiles } from './static-files';
 import { queuePages } from './today/queue-pages';
 import { todayPage } from './today/today-page';
 import { foldTallies } from './today/trends';
-import { mailStanding } from './users/actions';
 import { userPage } from './users/user-page';
 import { usersPage } from './users/users-page';
 
@@ -79,6 +78,6 @@ export const backOffice: Feature = {
     // In a scope of its own, so that its cookies, forms and error pages never touch the API.
     void http.register((scope) => serve(scope, context));
   },
-  tasks: { mailStanding },
+  tasks: { sendMail: ({ mailer }, mail) => mailer.send(mail) },
   sweeps: [sweepSessions, foldTallies],
 };

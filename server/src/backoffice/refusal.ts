@@ -15,7 +15,11 @@ export class Refusal extends Error {
   }
 }
 
-const wording = { ...errors, wrongState: 'This has changed since you opened the page, so nothing was done' };
+const wording = {
+  ...errors,
+  hasLiveJobs: 'Settle their booked jobs first',
+  wrongState: 'This has changed since you opened the page, so nothing was done',
+};
 
 export const fieldRefusal = (fields: Record<string, string>) =>
   new Refusal(Object.values(fields).join('. '), 400, fields);

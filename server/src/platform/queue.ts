@@ -1,11 +1,13 @@
 import { sql } from 'kysely';
 import type { Logger } from 'pino';
 import type { Database } from './database/database';
+import type { Mail } from './mail/mailer';
 
 /** The background tasks and what each is given. */
 export interface Tasks {
   sweep: object;
   sendPushes: object;
+  sendMail: Mail;
   mailResetCode: { email: string };
   matchHelper: { helperId: string };
 }

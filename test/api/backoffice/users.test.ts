@@ -20,7 +20,7 @@ test('a suspended user is signed out, loses open requests, keeps booked jobs and
   const again = await operator.fill(userPath(customer), 'suspend');
 
   const page = await operator.act(userPath(customer), 'suspend', { reason: 'Threats in <b>chat</b>' });
-  expect(page.intents).toEqual(['reinstate']);
+  expect(page.intents).toEqual(['reinstate', 'deleteAccount']);
   expect((await operator.open(page.path, { form: again })).outcome).toContain('already suspended');
   expect([await outcome(customer.call(getMe)), await signInAgain()]).toEqual([
     'signInRequired',
@@ -40,6 +40,26 @@ test('a suspended user is signed out, loses open requests, keeps booked jobs and
     },
     { subject: 'Odd Jobs: आपका खाता फिर से चालू है', text: expect.stringContaining('It was a mistake') },
   ]);
+});
+
+test('an account is deleted on request, even a suspended one, once its booked jobs are settled', async () => {
+  const job = await jobAt(server, 'Booked');
+  const { email } = job.customer;
+  const remove = (fields) => operator.act(userPath(job.customer), 'deleteAccount', fields);
+  await operator.act(userPath(job.customer), 'suspend');
+  await expect(remove({ email })).rejects.toThrow('Settle their booked jobs first');
+  await operator.act(jobPath(job), 'refund');
+  await expect(remove({ email: job.helper.email })).rejects.toThrow("not this account's email");
+
+  const page = await remove({ email });
+  expect(page.intents).toEqual([]);
+  for (const path of [userPath(job.customer), jobPath(job), '/backoffice/audit']) {
+    expect((await operator.open(`${path}?limit=3`)).text).not.toMatch(new RegExp(`Asha|Lotus|${email}`));
+  }
+  await tasksDone(server);
+  expect(server.mailer.sent).toContainEqual(
+    expect.objectContaining({ to: email, subject: 'Your Odd Jobs account is deleted' }),
+  );
 });
 
 test('the ID badge shows to customers until it is removed, and only a helper can have it', async () => {

@@ -2,11 +2,10 @@ import { hash, randomBytes } from 'node:crypto';
 import { refuseField } from '@oddjobs/core/errors';
 import type { Context } from '../../context';
 import { isSecret } from '../../features/accounts/passwords';
+import { hashToken } from '../../features/accounts/sessions';
 import { transact } from '../../platform/transaction';
 
 export const SESSION_SECONDS = 12 * 60 * 60;
-
-const hashToken = (token: string) => hash('sha256', token, 'buffer');
 
 export interface Operator {
   id: string;

@@ -1,19 +1,16 @@
 import { refuse } from '@oddjobs/core/errors';
+import { email } from '@oddjobs/core/fields/person';
 import { wordNotification } from '@oddjobs/core/texts/word-notification';
-import type { Context, Tx } from '../../context';
-import { findUser } from '../../features/accounts/users';
+import type { Selectable } from 'kysely';
+import type { Tx } from '../../context';
 import { notify } from '../../features/notifications/notify';
+import { eraseAccount } from '../../features/personal-data/deletion';
 import { withdrawUser } from '../../features/safety/withdraw-user';
-import { enqueue, type Tasks } from '../../platform/queue';
+import type { Users } from '../../platform/database/tables';
+import { enqueue } from '../../platform/queue';
 import { textsIn } from '../../platform/texts';
 import type { Action } from '../action';
-import { Refusal } from '../refusal';
-
-declare module '../../platform/queue' {
-  interface Tasks {
-    mailStanding: { userId: string; kind: 'suspended' | 'reinstated'; note: string };
-  }
-}
+import { fieldRefusal, Refusal } from '../refusal';
 
 /** The lock that a user's own writes take, but one that a suspension does not refuse. */
 export async function lockAccount({ db }: Tx, userId: string) {
@@ -33,17 +30,16 @@ async function lockLivingAccount(tx: Tx, userId: string) {
 }
 
 /** Someone who is signed out everywhere sees no notification, so these go by mail as well. */
-async function tellOfStanding(tx: Tx, notice: Tasks['mailStanding']) {
-  await notify(tx, notice);
-  await enqueue(tx.db, 'mailStanding', notice);
-}
-
-export async function mailStanding({ db, mailer }: Context, { userId, ...notice }: Tasks['mailStanding']) {
-  const { email, language, deletedAt } = await findUser(db, userId);
-  if (deletedAt) return;
-  const facts = { ...notice, title: null, name: null, amountPaise: null, count: 1 };
-  const { title, body } = wordNotification(textsIn(language), facts);
-  await mailer.send({ to: email, subject: `Odd Jobs: ${title}`, text: body });
+async function tellOfStanding(
+  tx: Tx,
+  user: Selectable<Users>,
+  kind: 'suspended' | 'reinstated',
+  note: string,
+) {
+  await notify(tx, { userId: user.id, kind, note });
+  const facts = { kind, note, title: null, name: null, amountPaise: null, count: 1 };
+  const { title, body } = wordNotification(textsIn(user.language), facts);
+  await enqueue(tx.db, 'sendMail', { to: user.email, subject: `Odd Jobs: ${title}`, text: body });
 }
 
 export const suspend: Action = {
@@ -55,7 +51,7 @@ export const suspend: Action = {
     if (user.suspendedAt) throw new Refusal('This account is already suspended');
     await tx.db.updateTable('users').set({ suspendedAt: tx.now }).where('id', '=', userId).execute();
     await withdrawUser(tx, user, 'operator');
-    await tellOfStanding(tx, { userId, kind: 'suspended', note });
+    await tellOfStanding(tx, user, 'suspended', note);
     return { summary: 'Suspended the account', userId };
   },
 };
@@ -67,8 +63,24 @@ export const reinstate: Action = {
     const user = await lockLivingAccount(tx, userId);
     if (!user.suspendedAt) throw new Refusal('This account is not suspended');
     await tx.db.updateTable('users').set({ suspendedAt: null }).where('id', '=', userId).execute();
-    await tellOfStanding(tx, { userId, kind: 'reinstated', note });
+    await tellOfStanding(tx, user, 'reinstated', note);
     return { summary: 'Reinstated the account', userId };
+  },
+};
+
+export const deleteAccount: Action = {
+  name: 'deleteAccount',
+  label: 'Delete the account',
+  isDestructive: true,
+  async run(tx, { subjectId: userId, note, typed }) {
+    const user = await lockLivingAccount(tx, userId);
+    if (email.safeParse(typed.email).data !== user.email)
+      throw fieldRefusal({ email: "That is not this account's email" });
+    await eraseAccount(tx, user);
+    const t = textsIn(user.language);
+    const text = `${t('mail.accountDeleted.text')}\n${t('common.operatorNote', { note })}`;
+    await enqueue(tx.db, 'sendMail', { to: user.email, subject: t('mail.accountDeleted.subject'), text });
+    return { summary: 'Deleted the account', userId };
   },
 };
 

@@ -6,12 +6,12 @@ import type { Database } from '../../platform/database/database';
 import { jobsOfUser, JobTable } from '../jobs/jobs-page';
 import type { Page } from '../page';
 import { paths } from '../paths';
-import { ActionForm } from '../ui/form';
+import { ActionForm, Field } from '../ui/form';
 import { Layout } from '../ui/layout';
 import { Facts, Photos, Section, Tag } from '../ui/parts';
 import { Pager } from '../ui/table';
 import { countOf, formatCount, formatDay, userName } from '../ui/words';
-import { giveBadge, reinstate, removeBadge, suspend } from './actions';
+import { deleteAccount, giveBadge, reinstate, removeBadge, suspend } from './actions';
 import { showHistory } from './history';
 import { Standing } from './users-page';
 
@@ -75,13 +75,20 @@ function Decisions({ id, isSuspended, helper }: { id: string; isSuspended: boole
           effect="Signs them out, cancels their open requests and withdraws their offers. Booked jobs stay for you to settle, and what they are owed is still paid."
         />
       )}
+      <ActionForm
+        {...form}
+        action={deleteAccount}
+        effect="Only when they ask for it. Erases their details, addresses, photos and messages for good."
+      >
+        <Field name="email" label="The email that they wrote from" type="email" />
+      </ActionForm>
     </>
   );
 }
 
 export const userPage: Page = {
   path: paths.user(':id'),
-  actions: [suspend, reinstate, giveBadge, removeBadge],
+  actions: [suspend, reinstate, giveBadge, removeBadge, deleteAccount],
   async show({ db }, { id, paging }) {
     const [user, helper, jobs] = await Promise.all([
       findUser(db, id),

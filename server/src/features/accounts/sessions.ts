@@ -8,7 +8,7 @@ import type { DB } from '../../platform/database/tables';
 import { transact } from '../../platform/transaction';
 
 /** A token is 256 random bits, so a fast hash is enough to make a stolen table useless. */
-const hashToken = (token: string) => hash('sha256', token, 'buffer');
+export const hashToken = (token: string) => hash('sha256', token, 'buffer');
 
 export async function startSession<User extends { authUid: string }>({ db, now }: Tx, user: User) {
   const token = randomBytes(32).toString('base64url');

@@ -36,7 +36,7 @@ export function Tabs() {
 
   const unreadBadge = {
     tabBarBadge: unread > 99 ? '99+' : unread,
-    tabBarBadgeStyle: { color: colors.surface, fontFamily: typeScale.label.fontFamily },
+    tabBarBadgeStyle: { end: -10, color: colors.surface, fontFamily: typeScale.label.fontFamily },
     tabBarAccessibilityLabel: t('shell.unreadNotifications', { unread }),
   };
 

@@ -15,7 +15,7 @@ import { useMe } from '../accounts/data';
 import { PushInvitation } from '../notifications/push-notice';
 import { useJobLists, useRole } from './data';
 import { HelperInvitation, NearbyJobsRow, PausedNotice } from './helper-prompts';
-import { JobSections } from './job-sections';
+import { LiveJobs, OpenRequests } from './job-sections';
 
 function NoJobs() {
   const { t } = useTranslation();
@@ -57,8 +57,9 @@ export function HomeScreen() {
 
   return (
     <Screen gap="lg" header={header} footer={footer} onRefresh={refresh.everything}>
+      <LiveJobs role={role} lists={live} />
       {me?.isHelper && <PausedNotice />}
-      <JobSections role={role} live={live} open={open} />
+      <OpenRequests role={role} lists={open} />
       {error && <ErrorState error={error} onRetry={refresh.everything} />}
       {!loaded && !error && <Skeleton />}
       {loaded && (

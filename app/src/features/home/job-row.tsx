@@ -52,7 +52,7 @@ export function JobRow({ requestId, job, facts, paise, tags, unreadMessages = 0,
   return (
     <ListRow
       title={job.title || t('common.removedRequest')}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={facts.filter(Boolean).join('\u00a0· ')}
       leading={<Thumbnail job={job} />}
       trailing={paise !== undefined && <Money paise={paise} />}
       chevron={false}

@@ -5,7 +5,7 @@ import { Button } from '../../ui/button';
 import { Divided, Section } from '../../ui/section';
 import { useUnreadMessages } from '../notifications/data';
 import type { JobLists } from './data';
-import { requestIdOf, type JobEntry } from './job-entry';
+import { requestIdOf } from './job-entry';
 import { LiveJobCard } from './live-job-card';
 import { IncomingRow, OwnRequestRow } from './open-rows';
 
@@ -16,43 +16,47 @@ function ShowMore({ list: { hasMore, loadingMore, loadMore } }: { list: JobLists
   );
 }
 
-/** Live jobs, then open requests. The role decides only which of each come first. */
-export function JobSections({ role, live, open }: { role: Role; live: JobLists; open: JobLists }) {
+interface SectionProps {
+  /** Decides only which role's jobs come first. */
+  role: Role;
+  lists: JobLists;
+}
+
+export function LiveJobs({ role, lists }: SectionProps) {
   const { t } = useTranslation();
-  const countUnread = useUnreadMessages();
-  const unreadIn = (entry: JobEntry) => countUnread(requestIdOf(entry));
-  const order = [role, otherRole(role)];
-  const openRows = {
-    customer: open.customer.items?.map((request) => (
-      <OwnRequestRow key={request.id} request={request} unreadMessages={unreadIn(request)} />
+  const unreadIn = useUnreadMessages();
+  if (!lists.hasAny) return null;
+  return (
+    <Section title={t('home.sections.live')}>
+      {[role, otherRole(role)].map((side) => (
+        <Fragment key={side}>
+          {lists[side].items?.map((entry) => (
+            <LiveJobCard key={entry.id} entry={entry} unreadMessages={unreadIn(requestIdOf(entry))} />
+          ))}
+          <ShowMore list={lists[side]} />
+        </Fragment>
+      ))}
+    </Section>
+  );
+}
+
+export function OpenRequests({ role, lists }: SectionProps) {
+  const { t } = useTranslation();
+  const unreadIn = useUnreadMessages();
+  const rows = {
+    customer: lists.customer.items?.map((request) => (
+      <OwnRequestRow key={request.id} request={request} unreadMessages={unreadIn(request.id)} />
     )),
-    helper: open.helper.items?.map((match) => (
-      <IncomingRow key={match.id} match={match} unreadMessages={unreadIn(match)} />
+    helper: lists.helper.items?.map((match) => (
+      <IncomingRow key={match.id} match={match} unreadMessages={unreadIn(match.requestId)} />
     )),
   };
-
-  return (
-    <>
-      {live.hasAny && (
-        <Section title={t('home.sections.live')}>
-          {order.map((side) => (
-            <Fragment key={side}>
-              {live[side].items?.map((entry) => (
-                <LiveJobCard key={entry.id} entry={entry} unreadMessages={unreadIn(entry)} />
-              ))}
-              <ShowMore list={live[side]} />
-            </Fragment>
-          ))}
-        </Section>
-      )}
-      {order
-        .filter((side) => openRows[side]?.length)
-        .map((side) => (
-          <Section key={side} title={t(`home.sections.${side}`)} gap="none">
-            <Divided>{openRows[side]}</Divided>
-            <ShowMore list={open[side]} />
-          </Section>
-        ))}
-    </>
-  );
+  return [role, otherRole(role)]
+    .filter((side) => rows[side]?.length)
+    .map((side) => (
+      <Section key={side} title={t(`home.sections.${side}`)} gap="none">
+        <Divided>{rows[side]}</Divided>
+        <ShowMore list={lists[side]} />
+      </Section>
+    ));
 }

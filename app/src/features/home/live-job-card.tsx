@@ -9,19 +9,14 @@ import { space } from '../../ui/theme';
 import { useJob } from '../jobs/data';
 import { moneyWhereabouts } from '../jobs/money-whereabouts';
 import { nextStep, type NextStep } from '../jobs/next-step';
-import { useOtherName } from '../jobs/other-person';
+import { Turn, useNextStepWords } from '../jobs/next-step-panel';
 import { useWhen } from '../jobs/use-when';
 import { requestIdOf, wordCounterpart, type JobEntry } from './job-entry';
 import { JobRow } from './job-row';
 
 function WhatNext({ job, step }: { job: Job; step: NextStep }) {
   const { t } = useTranslation();
-  const facts = { name: useOtherName(job), when: '' };
-  const { title, body } = {
-    title: t(`jobs.next.${step.situation}.title`, facts),
-    body: t(`jobs.next.${step.situation}.body`, facts),
-  };
-  return <Text variant="small">{t('home.whatNext', { title, body })}</Text>;
+  return <Text variant="small">{t('home.whatNext', useNextStepWords(job, step.situation))}</Text>;
 }
 
 function HeldTag({ job: { booking, role } }: { job: Job }) {
@@ -43,7 +38,7 @@ export function LiveJobCard({ entry, unreadMessages }: { entry: JobEntry; unread
   const tags =
     job && step?.turn ? (
       <>
-        {/* TURN */}
+        <Turn job={job} turn={step.turn} />
         <HeldTag job={job} />
       </>
     ) : (

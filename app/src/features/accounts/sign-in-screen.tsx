@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { showOnForm } from '../../api/use-write';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/button';
+import { Row } from '../../ui/layout';
 import { Link } from '../../ui/link';
 import { Screen } from '../../ui/screen';
 import { TextField } from '../../ui/text-field';
@@ -48,10 +49,16 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         label={t('accounts.fields.password')}
         onDone={submit}
       />
-      <Link
-        label={t('accounts.signIn.forgotPassword')}
-        onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
-      />
+      <Row wrap justify="space-between">
+        <Link
+          label={t('accounts.signIn.forgotPassword')}
+          onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+        />
+        <Link
+          label={t('legal.contact.title')}
+          onPress={() => navigation.navigate('Legal', { page: 'contact' })}
+        />
+      </Row>
     </Screen>
   );
 }

@@ -1,9 +1,11 @@
-import type { OperatorContact } from '@oddjobs/core/api/legal';
+import { legalPaths, type LegalPage, type OperatorContact } from '@oddjobs/core/api/legal';
 import { wordLegalPage, wordOperatorContact } from '@oddjobs/core/texts/word-legal-page';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device';
 import type { ScreenProps } from '../../navigation/routes';
 import { Header } from '../../ui/header';
+import { Row } from '../../ui/layout';
+import { Link } from '../../ui/link';
 import { ListRow } from '../../ui/list-row';
 import { Loaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
@@ -12,6 +14,8 @@ import { Skeleton } from '../../ui/skeleton';
 import { showToast } from '../../ui/toast';
 import { useOperatorContact } from './data';
 import { LegalSection } from './legal-section';
+
+const pages = Object.keys(legalPaths) as LegalPage[];
 
 function ContactRows({ contact }: { contact: OperatorContact }) {
   const { t } = useTranslation();
@@ -29,6 +33,7 @@ function ContactRows({ contact }: { contact: OperatorContact }) {
 export function LegalScreen({ navigation, route }: ScreenProps<'Legal'>) {
   const { t } = useTranslation();
   const { title, sections } = wordLegalPage(t, route.params.page);
+  const otherPages = pages.filter((page) => page !== route.params.page);
   return (
     <Screen header={<Header title={title} onBack={() => navigation.goBack()} />}>
       {sections.map((section) => (
@@ -39,6 +44,15 @@ export function LegalScreen({ navigation, route }: ScreenProps<'Legal'>) {
           {(contact) => <ContactRows contact={contact} />}
         </Loaded>
       </Section>
+      <Row wrap gap="lg" style={{ rowGap: 0 }}>
+        {otherPages.map((page) => (
+          <Link
+            key={page}
+            label={t(`legal.${page}.title`)}
+            onPress={() => navigation.replace('Legal', { page })}
+          />
+        ))}
+      </Row>
     </Screen>
   );
 }

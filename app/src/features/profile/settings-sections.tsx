@@ -4,7 +4,6 @@ import Ban from 'lucide-react-native/icons/ban';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
-import FileX from 'lucide-react-native/icons/file-x';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -24,7 +23,6 @@ const legalPages: { page: LegalPage; icon: IconGlyph }[] = [
   { page: 'contact', icon: LifeBuoy },
   { page: 'terms', icon: FileText },
   { page: 'privacy', icon: ShieldCheck },
-  { page: 'deleteAccount', icon: FileX },
 ];
 
 export function LanguageSection() {

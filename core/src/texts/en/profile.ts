@@ -16,7 +16,7 @@ export const profile = {
   download: { title: 'Download my data', busy: 'Gathering your data…' },
   details: {
     title: 'Edit details',
-    passwordHint: 'A new email needs your password, since it can reset your account',
+    passwordHint: 'A new email needs your password',
   },
   password: {
     title: 'Change password',

@@ -19,7 +19,7 @@ export const profile: Translation<typeof english> = {
   download: { title: 'मेरा डेटा डाउनलोड करें', busy: 'आपका डेटा इकट्ठा हो रहा है…' },
   details: {
     title: 'जानकारी बदलें',
-    passwordHint: 'नए ईमेल के लिए पासवर्ड चाहिए, क्योंकि उससे आपका खाता रीसेट हो सकता है',
+    passwordHint: 'नए ईमेल के लिए पासवर्ड चाहिए',
   },
   password: {
     title: 'पासवर्ड बदलें',

@@ -6,7 +6,11 @@ export const button = byRole('button');
 export const link = byRole('link');
 export const field = byRole('textbox');
 export const heading = byRole('heading');
+export const radio = byRole('radio');
 export const tab = byRole('tab');
+
+/** A row is named by all that it says, so this takes any part of that. */
+export const row = (page, words) => page.getByRole('button', { name: words });
 
 export const text = (page, words) =>
   page.getByText(words).and(page.locator(':visible:not([aria-hidden="true"] *)'));

@@ -10,7 +10,7 @@ import { Row } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
-import { useCounterOffer, type OfferOnRequest } from './data';
+import { useAwaitsTransfer, useCounterOffer, type OfferOnRequest } from './data';
 import { EndOfferButton } from './end-offer-button';
 import { typedPrice } from './terms';
 
@@ -59,6 +59,7 @@ function SuggestPriceButton(subject: OfferOnRequest) {
 
 /** What a customer can say to an open offer, short of accepting it. */
 export function CustomerAnswers(subject: OfferOnRequest) {
+  if (useAwaitsTransfer(subject.requestId, subject.offer.id)) return null;
   return (
     <Row wrap gap="none">
       <SuggestPriceButton {...subject} />

@@ -3,6 +3,7 @@ import { counterOffer, declineOffer, makeOffer, withdrawOffer, type Offer } from
 import { createBookingOrder, type Order } from '@oddjobs/core/api/payments';
 import { useRead } from '../../api/use-read';
 import { useWrite, type WriteOptions } from '../../api/use-write';
+import { useOpenTransfer } from '../money/data';
 import type { Terms } from './terms';
 
 export interface OfferOnRequest {
@@ -12,6 +13,12 @@ export interface OfferOnRequest {
 
 export const useThread = (matchId: string | null | undefined) =>
   useRead(getThread, matchId ? { params: { matchId } } : null);
+
+/** Whether the customer has sent money for this offer, which the operator has yet to find. */
+export function useAwaitsTransfer(requestId: string | undefined, offerId: string | undefined) {
+  const transfer = useOpenTransfer(requestId);
+  return transfer?.claim.state === 'Checking' && transfer.offerId === offerId;
+}
 
 export const useMakeOffer = (matchId: string, requestId: string, options: WriteOptions) =>
   useWrite(async ({ call, refresh, keyFor }, terms: Terms) => {

@@ -31,21 +31,30 @@ function CustomerActions(subject: OfferOnRequest) {
   );
 }
 
-function HelperActions({ offer, requestId }: OfferOnRequest) {
+/** Agrees to the price that the customer suggested, if they did. */
+export function AcceptCounterButton({ offer, requestId }: OfferOnRequest) {
   const { t } = useTranslation();
   const { now } = useDevice();
-  const navigation = useAppNavigation();
   const { matchId, counterPaise } = offer;
   const agree = useMakeOffer(matchId, requestId, { onDone: () => showToast.success(t('offers.make.sent')) });
+  if (counterPaise === null) return null;
+  return (
+    <Button
+      grow
+      label={t('offers.counter.accept', { amount: formatRupees(counterPaise) })}
+      {...agree.state}
+      onPress={() => agree.run(repriced(offer, counterPaise, now()))}
+    />
+  );
+}
+
+function HelperActions({ offer, requestId, withoutAccept }: OfferOnRequest & { withoutAccept?: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { matchId } = offer;
   return (
     <Stack gap="xs">
-      {counterPaise !== null && (
-        <Button
-          label={t('offers.counter.accept', { amount: formatRupees(counterPaise) })}
-          {...agree.state}
-          onPress={() => agree.run(repriced(offer, counterPaise, now()))}
-        />
-      )}
+      {!withoutAccept && <AcceptCounterButton offer={offer} requestId={requestId} />}
       <Row wrap gap="none">
         <Button
           grow
@@ -61,11 +70,13 @@ function HelperActions({ offer, requestId }: OfferOnRequest) {
 
 interface OfferCardProps extends OfferOnRequest {
   role: Role;
+  /** For a screen whose footer has the AcceptCounterButton. */
+  withoutAccept?: boolean;
   /** Goes on top: who made the offer. */
   children?: ReactNode;
 }
 
-export function OfferCard({ offer, requestId, role, children }: OfferCardProps) {
+export function OfferCard({ offer, requestId, role, withoutAccept, children }: OfferCardProps) {
   const { t } = useTranslation();
   const open = offer.state === 'Active';
   const whoseTurn: Role = offer.counterPaise === null ? 'customer' : 'helper';
@@ -95,7 +106,7 @@ export function OfferCard({ offer, requestId, role, children }: OfferCardProps) 
         <>
           <OfferFacts offer={offer} />
           <CounterNotice offer={offer} role={role} />
-          <Actions offer={offer} requestId={requestId} />
+          <Actions offer={offer} requestId={requestId} withoutAccept={withoutAccept} />
         </>
       )}
       {offer.state === 'Accepted' && offer.note ? <Text>{offer.note}</Text> : null}

@@ -16,7 +16,7 @@ import { useOpenTransfer } from '../money/data';
 import { PaymentSheet } from '../money/payment-sheet';
 import { useMarkRequestRead } from '../notifications/data';
 import { CustomerAnswers } from './customer-answers';
-import { useAcceptOffer, useThread, type Acceptance } from './data';
+import { useAcceptOffer, useAwaitsTransfer, useThread, type Acceptance } from './data';
 import { OfferCard } from './offer-card';
 import { OfferToBook } from './offer-to-book';
 import { activeOffer, stands } from './terms';
@@ -44,7 +44,7 @@ export function OfferReviewScreen({ navigation, route }: ScreenProps<'OfferRevie
   const thread = query.data;
   const offer = thread && can(thread.role, 'book', thread.request.status) ? activeOffer(thread) : null;
   const transfer = useOpenTransfer(thread?.requestId);
-  const beingChecked = transfer?.claim.state === 'Checking' && transfer.offerId === offer?.id;
+  const beingChecked = useAwaitsTransfer(thread?.requestId, offer?.id);
   useMarkRequestRead(thread?.requestId);
 
   const [paying, setPaying] = useState<Acceptance>();
@@ -92,9 +92,7 @@ export function OfferReviewScreen({ navigation, route }: ScreenProps<'OfferRevie
             offer ? <OfferToBook thread={loaded} offer={offer} /> : <NothingToBook {...loaded} />
           }
         </Loaded>
-        {thread && offer && !beingChecked && (
-          <CustomerAnswers key={offer.id} offer={offer} requestId={thread.requestId} />
-        )}
+        {thread && offer && <CustomerAnswers key={offer.id} offer={offer} requestId={thread.requestId} />}
       </Screen>
       {paying && (
         <PaymentSheet order={paying.order} lapsed={lapsed} onClose={closeSheet} onPaid={closeSheet} />

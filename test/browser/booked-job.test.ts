@@ -5,7 +5,7 @@ import { addDays } from 'date-fns/addDays';
 import { jobAt, northOf } from '../support/scenes';
 import { test } from './support/fixtures';
 import { alerts, button, field, fill, heading, text } from './support/locators';
-import { openJob } from './support/open-job';
+import { openJob, showJob } from './support/open-job';
 
 async function standAt(page, { lat, lng }) {
   await page.context().grantPermissions(['geolocation']);
@@ -121,6 +121,8 @@ test('a customer shares the job, can dial 112 and opens a dispute; offline it re
   await expect(text(ravi, 'Half of the pots were left')).toBeVisible();
 
   await ravi.context().setOffline(true);
+  await ravi.reload();
+  await showJob(ravi, requestId);
   await expect(button(ravi, 'Work done')).toBeDisabled();
   await expect(text(ravi, 'Flat 304, Lotus Apartments')).toBeVisible();
 });

@@ -42,7 +42,7 @@ export function Notice({
       justify="flex-end"
       style={{ backgroundColor: colors[tint], borderRadius: radius.panel }}
     >
-      <Row gap="md" padding="md" align="flex-start" style={styles.message}>
+      <Row gap="md" padding="md" align="flex-start" style={title ? styles.long : styles.message}>
         <View style={styles.icon}>
           <Icon icon={icon} size={20} tone={ink} />
         </View>
@@ -62,5 +62,7 @@ export function Notice({
 
 const styles = StyleSheet.create({
   message: { flexGrow: 1, flexBasis: 210 },
+  // Leaves the action a line of its own.
+  long: { width: '100%' },
   icon: { paddingTop: 3 },
 });

@@ -1,5 +1,6 @@
 import type { Job } from '@oddjobs/core/api/jobs';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Timer from 'lucide-react-native/icons/timer';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/connection';
@@ -41,13 +42,17 @@ function Photos({ urls }: { urls: string[] }) {
 
 export function AboutSection({ job }: { job: Job }) {
   const { t } = useTranslation();
-  const when = useWhen().preferred(job) ?? t('jobs.about.anyTime');
+  const when = useWhen();
+  const preferred = when.preferred(job) ?? t('jobs.about.anyTime');
   // Nothing is left of a request that was taken down.
   if (!job.title) return null;
   return (
     <Section title={t('jobs.about.title')}>
       <Text>{job.description}</Text>
-      <Fact icon={CalendarClock}>{`${t('jobs.about.preferredTime')}: ${when}`}</Fact>
+      <Fact icon={CalendarClock}>{`${t('jobs.about.preferredTime')}: ${preferred}`}</Fact>
+      {job.expiresAt !== null && (
+        <Fact icon={Timer}>{t('jobs.expires', { when: when.at(job.expiresAt) })}</Fact>
+      )}
       <Photos urls={job.photoUrls} />
     </Section>
   );

@@ -11,6 +11,7 @@ import { Section } from '../../ui/section';
 import { Stars } from '../../ui/stars';
 import { Text } from '../../ui/text';
 import { awaitsReview, canEditReview, canTip } from './afterwards';
+import { useTransferSent } from './data';
 import { Fact } from './fact';
 import { useOtherName } from './other-person';
 import { useWhen } from './use-when';
@@ -23,14 +24,16 @@ export function AfterwardsSection({ job, booking: { review } }: { job: Job; book
   const name = useOtherName(job);
   const when = useWhen();
   const editable = canEditReview(job, now());
+  const tipIsOnItsWay = useTransferSent(job);
   const requestId = job.id;
   const edit = { label: t('jobs.review.edit'), onPress: () => navigation.navigate('Review', { requestId }) };
   const extras = [
-    canTip(job) && {
-      icon: HandCoins,
-      label: t('jobs.review.tip'),
-      onPress: () => navigation.navigate('Review', { requestId, tipOnly: true }),
-    },
+    canTip(job) &&
+      !tipIsOnItsWay && {
+        icon: HandCoins,
+        label: t('jobs.review.tip'),
+        onPress: () => navigation.navigate('Review', { requestId, tipOnly: true }),
+      },
     awaitsReview(job) && {
       icon: Repeat,
       label: t('jobs.actions.bookAgain'),

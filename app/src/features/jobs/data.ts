@@ -5,6 +5,7 @@ import type { Point } from '@oddjobs/core/geo';
 import { useRead } from '../../api/use-read';
 import { useRefresh } from '../../api/use-refresh';
 import { useWrite, type Tools, type WriteOptions } from '../../api/use-write';
+import { useOpenTransfer } from '../money/data';
 import { useThread } from '../offers/data';
 
 export const useJob = (requestId: string | null) =>
@@ -24,6 +25,10 @@ export function useJobWithMatches(requestId: string) {
     refresh: () => refresh.request(requestId),
   };
 }
+
+/** Whether the customer has paid for a booking or a tip by a transfer that is still being checked. */
+export const useTransferSent = ({ id, role }: api.Job) =>
+  useOpenTransfer(role === 'customer' ? id : undefined)?.claim.state === 'Checking';
 
 type JobCall<Arguments extends unknown[]> = (
   tools: Tools & Pick<Input<typeof api.getJob>, 'params'>,

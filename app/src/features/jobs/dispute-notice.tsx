@@ -15,7 +15,7 @@ export function DisputeNotice({ job, dispute }: { job: Job; dispute: NonNullable
       icon={Scale}
       tone={dispute.closedAt ? 'info' : 'warn'}
       title={dispute.closedAt ? t('jobs.dispute.settled', { date: format.date(dispute.closedAt) }) : opened}
-      message={dispute.reason}
+      message={dispute.reason || opened}
     />
   );
 }

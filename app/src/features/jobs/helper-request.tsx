@@ -16,7 +16,13 @@ export function HelperRequest({ job, match }: { job: Job; match: Match }) {
     <>
       {match.offer && (
         <Section title={t('jobs.offers.yours')}>
-          <OfferCard key={match.offer.id} offer={match.offer} requestId={job.id} role="helper" />
+          <OfferCard
+            key={match.offer.id}
+            offer={match.offer}
+            requestId={job.id}
+            role="helper"
+            withoutAccept
+          />
         </Section>
       )}
       <AboutSection job={job} />

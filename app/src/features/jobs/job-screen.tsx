@@ -7,13 +7,12 @@ import type { ScreenProps } from '../../navigation/routes';
 import { Header } from '../../ui/header';
 import { Loaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
-import { useOpenTransfer } from '../money/data';
 import { TransferNotice } from '../money/transfer-notice';
 import { useMarkRequestRead } from '../notifications/data';
 import { BookedJob } from './booked-job';
 import { ChatButton } from './chat-button';
 import { CustomerRequest } from './customer-request';
-import { useJobWithMatches } from './data';
+import { useJobWithMatches, useTransferSent } from './data';
 import { HelperRequest } from './helper-request';
 import { JobHeader } from './job-header';
 import { JobSummary } from './job-summary';
@@ -45,8 +44,7 @@ function footerOf({ job, matches }: JobProps, { action }: NextStep) {
 function JobDetail(props: JobProps) {
   const refresh = useRefresh();
   const { job, matches } = props;
-  const transfer = useOpenTransfer(job.role === 'customer' ? job.id : undefined);
-  const step = nextStep(job, matches, { transferSent: transfer?.claim.state === 'Checking' });
+  const step = nextStep(job, matches, { transferSent: useTransferSent(job) });
   return (
     <Screen
       header={<JobHeader job={job} step={step} />}

@@ -9,9 +9,10 @@ import { useAppNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/button';
 import { FooterNote } from '../../ui/footer-note';
 import { Row } from '../../ui/layout';
+import { AcceptCounterButton } from '../offers/offer-card';
 import { ArriveButton } from './arrive-button';
 import { ChatButton } from './chat-button';
-import { activeBids } from './comparison';
+import { activeBids, hasActiveOffer } from './comparison';
 import { useAnswerTime, useComplete, useReportWorkDone, useRepost, useStart } from './data';
 import type { MainAction } from './next-step';
 import { useOtherName } from './other-person';
@@ -45,7 +46,11 @@ function MakeOffer({ matches: [own], label }: ActionProps) {
   return (
     <Row wrap>
       <ChatButton match={own} />
-      <Button grow label={label} onPress={() => navigation.navigate('MakeOffer', { matchId: own.id })} />
+      {hasActiveOffer(own) ? (
+        <AcceptCounterButton offer={own.offer} requestId={own.requestId} />
+      ) : (
+        <Button grow label={label} onPress={() => navigation.navigate('MakeOffer', { matchId: own.id })} />
+      )}
     </Row>
   );
 }

@@ -39,6 +39,7 @@ export function NextStepPanel({ job, step: { situation, turn } }: { job: Job; st
   const { t } = useTranslation();
   const when = useWhen();
   const { booking } = job;
+  const isUnpaid = !booking && turn !== null && situation !== 'transferSent';
   const { title, body } = useNextStepWords(job, situation);
   return (
     <Panel accent={turn === job.role} gap="sm">
@@ -58,15 +59,7 @@ export function NextStepPanel({ job, step: { situation, turn } }: { job: Job; st
           <PaymentStatus job={job} payment={booking.payment} />
         </Stack>
       )}
-      {turn && job.expiresAt && (
-        <>
-          <Divider />
-          {situation !== 'transferSent' && (
-            <Fact icon={ShieldCheck}>{t(`jobs.money.${job.role}.unpaid`)}</Fact>
-          )}
-          <Fact icon={Timer}>{t('jobs.expires', { when: when.at(job.expiresAt) })}</Fact>
-        </>
-      )}
+      {isUnpaid && <Fact icon={ShieldCheck}>{t(`jobs.money.${job.role}.unpaid`)}</Fact>}
     </Panel>
   );
 }

@@ -47,7 +47,7 @@ test.each([
 test.each([
   ['Open', 'invited', 'helper', 'offer', { matches: [match()] }],
   ['Open', 'offered', 'customer', null, { matches: [match(offer('Active'))] }],
-  ['Open', 'countered', 'helper', null, { matches: [match(offer('Active', 400_00))] }],
+  ['Open', 'countered', 'helper', 'offer', { matches: [match(offer('Active', 400_00))] }],
   [
     'Open',
     'offerDeclined',

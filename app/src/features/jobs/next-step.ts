@@ -37,7 +37,8 @@ function mainActionOf(job: Job, matches: Match[]) {
   const { role, status, booking, title } = job;
   const isDue: Partial<Record<MainAction, boolean>> = {
     book: matches.some(hasActiveOffer),
-    offer: !matches.some(hasActiveOffer),
+    // Accepting the customer's price is making an offer of it.
+    offer: !matches.some((match) => hasActiveOffer(match) && match.offer.counterPaise === null),
     reschedule: booking?.proposal?.by === otherRole(role),
     reportWorkDone: !booking?.workDoneAt,
     review: awaitsReview(job),

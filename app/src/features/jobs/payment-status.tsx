@@ -29,7 +29,8 @@ export function PaymentStatus({ job, payment }: { job: Job; payment: Payment }) 
   const facts = {
     name: useOtherName(job),
     price: formatRupees(payment.amountPaise),
-    fee: formatRupees(payment.feePaise),
+    // After a split, part of the fee goes back too.
+    fee: formatRupees(payment.amountPaise + payment.feePaise - payment.releasedPaise - payment.refundedPaise),
     released: formatRupees(payment.releasedPaise),
     refunded: formatRupees(payment.refundedPaise),
   };

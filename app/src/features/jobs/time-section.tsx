@@ -25,9 +25,10 @@ function ProposeTimeSheet({ job, title, onClose }: { job: Job; title: string; on
   const { t } = useTranslation();
   const { now } = useDevice();
   const name = useOtherName(job);
+  const anHourLater = addHours(suggestedTime(job.booking?.scheduledAt ?? null, now()), 1);
   const form = useForm({
     resolver: zodResolver(z.object({ startsAt: plannedTime(now) })),
-    defaultValues: { startsAt: addHours(suggestedTime(job.booking?.scheduledAt ?? null, now()), 1) },
+    defaultValues: { startsAt: anHourLater },
   });
   const propose = useProposeTime(job.id, { onDone: onClose, onError: showOnForm(form) });
   const submit = form.handleSubmit(({ startsAt }) => propose.run(startsAt));

@@ -93,7 +93,7 @@ export function OfferCard({ offer, requestId, role, withoutAccept, children }: O
           />
           <OfferTag offer={offer} />
         </Row>
-        {stands(offer) && (
+        {open && (
           <Text variant="small" tone="inkSoft">
             {t(`offers.cost.${role}`, {
               fee: formatRupees(offer.feePaise),

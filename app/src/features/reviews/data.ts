@@ -1,6 +1,7 @@
 import { getHelperProfile } from '@oddjobs/core/api/helpers';
+import { getJob, type Booking, type Job } from '@oddjobs/core/api/jobs';
 import { createTipOrder, type Order } from '@oddjobs/core/api/payments';
-import { editReview, listHelperReviews, writeReview, type Review } from '@oddjobs/core/api/reviews';
+import { editReview, listHelperReviews, writeReview } from '@oddjobs/core/api/reviews';
 import { usePagedRead } from '../../api/use-read';
 import { useWrite, type WriteOptions } from '../../api/use-write';
 import { isSameReview, type ReviewAndTip } from './review-form';
@@ -9,19 +10,16 @@ export const useHelperReviews = (helperId: string) =>
   usePagedRead(listHelperReviews, { params: { helperId }, query: {} });
 
 /** Saves the review first, so that it stands whatever becomes of the tip. Gives the tip's order, if any. */
-export const useReviewAndTip = (
-  requestId: string,
-  earlier: Review | null,
-  options: WriteOptions<Order | null>,
-) =>
-  useWrite(async ({ call, refresh, keyFor }, { review, tip: amountPaise }: ReviewAndTip) => {
-    const params = { requestId };
-    if (review) {
+export const useReviewAndTip = (job: Job, booking: Booking, options: WriteOptions<Order | null>) =>
+  useWrite(async ({ call, refresh, keyFor }, { review: typed, tip: amountPaise }: ReviewAndTip) => {
+    const params = { requestId: job.id };
+    if (typed) {
       const saved =
-        earlier ?? (await call(writeReview, { params, body: { ...review, key: keyFor(params) } }));
-      // After a lost answer, the repeat brings back the first wording.
-      if (!isSameReview(review, saved)) await call(editReview, { params, body: review });
-      await Promise.all([refresh.request(requestId), refresh.reads(getHelperProfile, listHelperReviews)]);
+        booking.review ?? (await call(writeReview, { params, body: { ...typed, key: keyFor(params) } }));
+      // Even a first review may differ: after a lost answer, the repeat brings back the earlier wording.
+      const review = isSameReview(typed, saved) ? saved : await call(editReview, { params, body: typed });
+      await refresh.put(getJob, { ...job, booking: { ...booking, review } }, { params });
+      void refresh.reads(getJob, getHelperProfile, listHelperReviews);
     }
     if (amountPaise === 0) return null;
     return (await call(createTipOrder, { params, body: { amountPaise, key: keyFor(amountPaise) } })).order;

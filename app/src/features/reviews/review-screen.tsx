@@ -1,9 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { Booking, Job } from '@oddjobs/core/api/jobs';
 import type { Order } from '@oddjobs/core/api/payments';
 import { formatRupees } from '@oddjobs/core/money';
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/button';
@@ -13,42 +11,28 @@ import { Loaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
 import { FooterNote } from '../../ui/footer-note';
 import { showToast } from '../../ui/toast';
-import { canTip } from '../jobs/afterwards';
 import { useJob } from '../jobs/data';
 import { useOtherName } from '../jobs/other-person';
-import { useOpenTransfer } from '../money/data';
 import { PaymentSheet } from '../money/payment-sheet';
 import { TransferNotice } from '../money/transfer-notice';
 import { BlockDialog } from '../safety/block-dialog';
 import { useReviewAndTip } from './data';
 import { ReviewFields, TipFields } from './review-fields';
-import { chosenTip, isSameReview, reviewForm, startingValues } from './review-form';
 import { ReviewIntro } from './review-intro';
+import { useReviewDraft } from './use-review-draft';
 
-/** A rating of this or less offers to block the helper. */
-const UNHAPPY_STARS = 2;
-
-function ReviewAndTipForm({
-  job,
-  booking,
-  tipOnly = false,
-}: {
+interface FormProps {
   job: Job;
   booking: Booking;
   tipOnly?: boolean;
-}) {
+}
+
+function ReviewAndTipForm({ job, booking, tipOnly = false }: FormProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const name = useOtherName(job);
   const pricePaise = booking.payment.amountPaise;
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(reviewForm(pricePaise)),
-    defaultValues: startingValues(booking.review, tipOnly),
-  });
-  const [review, tip] = useWatch({ control, name: ['review', 'tip'] });
-  const unsaved = review !== null && !isSameReview(review, booking.review);
-  const tipIsOnItsWay = useOpenTransfer(job.id)?.claim.state === 'Checking';
-  const tipPaise = chosenTip(pricePaise).safeParse(tip).data ?? 0;
+  const { form, unsaved, unhappy, takesTip, tipIsOnItsWay, tipPaise } = useReviewDraft(job, booking, tipOnly);
   const onlyTipIsLeft = tipOnly || (tipPaise > 0 && booking.review !== null && !unsaved);
   const [order, setOrder] = useState<Order | null>(null);
   const [offeringBlock, setOfferingBlock] = useState(false);
@@ -58,15 +42,26 @@ function ReviewAndTipForm({
   function finish(thanks: string) {
     showToast.success(thanks);
     setOrder(null);
-    if (review && review.stars <= UNHAPPY_STARS) setOfferingBlock(true);
+    if (unhappy) setOfferingBlock(true);
     else goHome();
   }
 
-  const send = useReviewAndTip(job.id, booking.review, {
+  const send = useReviewAndTip(job, booking, {
     onDone: (tipOrder) => (tipOrder ? setOrder(tipOrder) : finish(t('reviews.thanks'))),
   });
-  const amount = formatRupees(tipPaise);
+  const submit = form.handleSubmit(({ review }) => send.run({ review, tip: tipPaise }));
   const saveLabel = booking.review ? t('reviews.save') : t('reviews.submit');
+  const tipWasPutOff = onlyTipIsLeft && !tipOnly && !send.state.loading;
+  const footer = (
+    <>
+      {tipPaise > 0 && (
+        <FooterNote>
+          {tipWasPutOff ? t('reviews.tip.unpaid') : t('reviews.tip.next', { amount: formatRupees(tipPaise) })}
+        </FooterNote>
+      )}
+      <Button label={onlyTipIsLeft ? t('reviews.tip.send') : saveLabel} {...send.state} onPress={submit} />
+    </>
+  );
 
   return (
     <Screen
@@ -77,32 +72,19 @@ function ReviewAndTipForm({
           actions={!unsaved && <Button variant="quiet" label={t('common.skip')} onPress={goHome} />}
         />
       }
-      footer={
-        <>
-          {tipPaise > 0 && (
-            <FooterNote>
-              {t(onlyTipIsLeft && !tipOnly ? 'reviews.tip.unpaid' : 'reviews.tip.next', { amount })}
-            </FooterNote>
-          )}
-          <Button
-            label={onlyTipIsLeft ? t('reviews.tip.send') : saveLabel}
-            {...send.state}
-            onPress={handleSubmit((values) => send.run(values))}
-          />
-        </>
-      }
+      footer={(takesTip || !tipOnly) && footer}
     >
       <ReviewIntro job={job} booking={booking} />
-      {!tipOnly && <ReviewFields control={control} name={name} />}
+      {!tipOnly && <ReviewFields control={form.control} name={name} />}
       <TransferNotice requestId={job.id} />
-      {canTip(job) && !tipIsOnItsWay && (
-        <TipFields control={control} name={name} pricePaise={pricePaise} optional={!tipOnly} />
+      {takesTip && (
+        <TipFields control={form.control} name={name} pricePaise={pricePaise} optional={!tipOnly} />
       )}
       {order && (
         <PaymentSheet
           order={order}
           onClose={() => (tipIsOnItsWay ? finish(t('reviews.tip.onItsWay', { name })) : setOrder(null))}
-          onPaid={() => finish(t('reviews.tip.sent', { amount, name }))}
+          onPaid={() => finish(t('reviews.tip.sent', { amount: formatRupees(order.amountPaise), name }))}
         />
       )}
       {offeringBlock && <BlockDialog person={booking.helper} onClose={goHome} />}

@@ -97,7 +97,8 @@ export const jobs = {
       held: 'Safe with us until the job is complete',
       released: '{{released}} went to {{name}}, and {{fee}} was the service fee',
       refunded: 'All of it goes back the way you paid',
-      split: 'Split by our team: {{released}} went to {{name}}, and {{refunded}} goes back to you',
+      split:
+        'Split by our team: {{released}} went to {{name}}, {{fee}} was the service fee, and {{refunded}} goes back to you',
     },
     helper: {
       unpaid: 'If you are booked, we hold your full price before you set out',

@@ -71,7 +71,7 @@ export const jobs: Translation<typeof english> = {
     statuses: {
       Pending: 'बाकी',
       Held: 'सुरक्षित रखे',
-      Released: 'दे दिए',
+      Released: 'भुगतान हुआ',
       Refunded: 'लौटाए गए',
       Failed: 'नहीं हुआ',
     },
@@ -80,7 +80,7 @@ export const jobs: Translation<typeof english> = {
       held: 'काम पूरा होने तक हमारे पास सुरक्षित',
       released: '{{released}} {{name}} को मिले और {{fee}} सेवा शुल्क था',
       refunded: 'पूरे पैसे वहीं लौटेंगे जहाँ से आपने दिए थे',
-      split: 'हमारी टीम ने बाँटा: {{released}} {{name}} को मिले और {{refunded}} आपको लौटेंगे',
+      split: 'हमारी टीम ने बाँटा: {{released}} {{name}} को मिले, {{fee}} सेवा शुल्क था और {{refunded}} आपको लौटेंगे',
     },
     helper: {
       unpaid: 'बुक होने पर आपके निकलने से पहले पूरा दाम हमारे पास जमा होगा',

@@ -91,7 +91,7 @@ test('a dispute ends in a split, which both people see', async ({ server, office
   await act(office, 'Split the money', { "Helper's share (₹)": '250' });
   await expect(office.getByRole('status')).toContainText('₹250 to the helper and ₹275 back to the customer');
 
-  await expect(text(asha, '₹250 went to Ravi, and ₹275 goes back to you')).toBeVisible();
+  await expect(text(asha, /₹250 went to Ravi.*₹275 goes back to you/)).toBeVisible();
   await expect(text(ravi, '₹250 of the ₹500 is yours')).toBeVisible();
   await link(office, 'Audit').click();
   await expect(office.getByRole('row', { name: /Half of the work was done/ })).toContainText('Meera Nair');

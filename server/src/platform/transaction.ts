@@ -12,6 +12,8 @@ export type InTransaction<Context extends Scope = Scope> = Context & {
   now: Date;
   /** For what must not be seen before the rows are, and must not happen if they roll back. */
   afterCommit(effect: () => void): void;
+  /** For a prompt to read again. It also runs if the commit's answer is lost, since the rows may be there. */
+  afterCommitAttempt(effect: () => void): void;
 };
 
 export async function transact<Context extends Scope, Result>(
@@ -20,9 +22,23 @@ export async function transact<Context extends Scope, Result>(
 ) {
   const effects: (() => void)[] = [];
   const afterCommit = (effect: () => void) => void effects.push(effect);
+  let prompts: typeof effects = [];
   const result = await context.db
     .transaction()
-    .execute((db) => action({ ...context, db, now: context.clock.now(), afterCommit }));
+    .execute(async (db) => {
+      const asked: typeof effects = [];
+      const afterCommitAttempt = (prompt: () => void) => void asked.push(prompt);
+      const done = await action({
+        ...context,
+        db,
+        now: context.clock.now(),
+        afterCommit,
+        afterCommitAttempt,
+      });
+      prompts = asked;
+      return done;
+    })
+    .finally(() => prompts.forEach((prompt) => prompt()));
   for (const effect of effects) effect();
   return result;
 }

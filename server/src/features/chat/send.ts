@@ -1,12 +1,13 @@
 import type * as api from '@oddjobs/core/api/chat';
 import type { Body } from '@oddjobs/core/endpoint';
 import { refuse } from '@oddjobs/core/errors';
+import { otherRole } from '@oddjobs/core/job-flow';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { violates } from '../../platform/database/errors';
 import { prepared, type Slots } from '../../platform/database/prepared';
 import { transact } from '../../platform/transaction';
-import { findOwnMatch, hasParty } from '../matching/match';
+import { addressedTo, findOwnMatch, hasParty } from '../matching/match';
 import { announce, countUnreadMessage } from '../notifications/notify';
 import { issueUpload, keepPhotos } from '../photos/uploads';
 import { findMessage, showMessage } from './messages';
@@ -60,12 +61,25 @@ async function store(context: Context, draft: Draft) {
   });
 }
 
+function signalMessage(
+  context: Context,
+  { matchId, key }: Draft,
+  { channel, ...notification }: { channel: string } & Parameters<typeof announce>[1],
+) {
+  context.signals.publish(channel, { type: 'message', channel, matchId, messageId: key });
+  announce(context, notification);
+}
+
 /** Nothing was stored: this is a repeat, or the thread takes no message from this sender. */
-async function repeatOrRefuse({ db }: Context, { senderId, matchId, key }: Draft) {
-  const earlier = await findMessage(db, senderId, matchId, key);
-  if (earlier) return earlier.senderId === senderId ? earlier : refuse('keyReused');
-  await findOwnMatch(db, matchId, senderId);
-  return refuse('threadClosed');
+async function repeatOrRefuse(context: Context, draft: Draft) {
+  const { senderId, matchId, key } = draft;
+  const match = await findOwnMatch(context.db, matchId, senderId);
+  const earlier = (await findMessage(context.db, senderId, matchId, key)) ?? refuse('threadClosed');
+  if (earlier.senderId !== senderId) refuse('keyReused');
+
+  // The server that stored it may never have learnt so, and then nobody was told.
+  signalMessage(context, draft, { ...match, ...addressedTo(otherRole(match.role), match), pushAt: null });
+  return earlier;
 }
 
 export async function sendMessage(
@@ -81,9 +95,7 @@ export async function sendMessage(
   });
   if (!stored) return repeatOrRefuse(context, draft);
 
-  const { channel } = stored;
-  context.signals.publish(channel, { type: 'message', channel, matchId, messageId: stored.id });
-  announce(context, stored);
+  signalMessage(context, draft, stored);
   return showMessage(stored);
 }
 

@@ -58,12 +58,12 @@ const insertNotices = prepared((db, $: Slots<{ json: string; now: Date }>) =>
 export async function notify(tx: Tx, ...notices: Notice[]) {
   if (notices.length === 0) return;
   const stored = await insertNotices(tx.db, { json: JSON.stringify(notices), now: tx.now });
-  tx.afterCommit(() => stored.forEach((notification) => announce(tx, notification)));
+  tx.afterCommitAttempt(() => stored.forEach((notification) => announce(tx, notification)));
 }
 
 /** Has open apps read a request again, where the change earns no notification. */
 export function signalChange(tx: Tx, requestId: string, userIds: string[]) {
-  tx.afterCommit(() =>
+  tx.afterCommitAttempt(() =>
     userIds.forEach((userId) => tx.signals.publish(userId, { type: 'changed', requestId })),
   );
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { existsSync } from 'node:fs';
+import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { basename, dirname, join } from 'node:path';
 import type { MediaStore } from './media-store';
 
 export const createDiskMediaStore = (folder: string): MediaStore => ({
@@ -17,5 +18,11 @@ export const createDiskMediaStore = (folder: string): MediaStore => ({
     }
   },
   read: (path) => readFile(join(folder, path)),
-  remove: (path) => rm(join(folder, path), { force: true }),
+  // With it goes any unfinished copy that a killed server left.
+  async remove(path) {
+    const album = join(folder, dirname(path));
+    const names = existsSync(album) ? await readdir(album) : [];
+    const copies = names.filter((name) => name.startsWith(basename(path)));
+    await Promise.all(copies.map((name) => rm(join(album, name), { force: true })));
+  },
 });

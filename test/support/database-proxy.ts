@@ -1,13 +1,15 @@
 import { once } from 'node:events';
-import { connect, createServer } from 'node:net';
+import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+
+type State = 'up' | 'down' | 'stalled';
 
 /** Stands between a server and its database, on loopback. Give the server its `url`. */
-export async function startDatabaseProxy(databaseUrl) {
+export async function startDatabaseProxy(databaseUrl: string) {
   const { hostname, port } = new URL(databaseUrl);
-  const sockets = new Set();
-  let state = 'up';
+  const sockets = new Set<Socket>();
+  let state: State = 'up';
 
-  function forward(from, to) {
+  function forward(from: Socket, to: Socket) {
     sockets.add(from);
     from.setNoDelay().on('data', (bytes) => to.write(bytes));
     from.on('error', () => to.destroy());
@@ -26,13 +28,14 @@ export async function startDatabaseProxy(databaseUrl) {
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
 
-  const enter = (next, act) => () => {
+  const enter = (next: State, act: (socket: Socket) => void) => () => {
     state = next;
     sockets.forEach(act);
   };
   const goDown = enter('down', (socket) => socket.destroy());
   return {
-    url: Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${proxy.address().port}` }).href,
+    url: Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${(proxy.address() as AddressInfo).port}` })
+      .href,
     /** Breaks the open connections. New ones work. */
     cut: enter('up', (socket) => socket.destroy()),
     /** Silences the open connections, as a firewall that has forgotten them does. New ones work. */

@@ -11,6 +11,8 @@ import type { Person } from './person';
 
 // What takes a person several calls.
 
+type Caller = Omit<Person, 'send'>;
+
 interface HelperDetails {
   photo: Buffer;
   bio: string;
@@ -20,7 +22,7 @@ interface HelperDetails {
 }
 
 export async function becomeHelper(
-  person: Person,
+  person: Caller,
   { photo, bio, categories, home, radiusKm }: HelperDetails,
 ) {
   const { uploadUrl } = await person.call(createAvatarUpload, { body: { key: randomUUID() } });
@@ -39,19 +41,19 @@ export async function becomeHelper(
 type RequestDetails = Omit<Input<typeof postRequest>['body'], 'key' | 'id' | 'photoUrls'> & { photo: Buffer };
 
 /** Uploads the photo, and gives the body that would post the request. */
-export async function draftRequest(customer: Person, { photo, ...fields }: RequestDetails) {
+export async function draftRequest(customer: Caller, { photo, ...fields }: RequestDetails) {
   const { uploadUrl, requestId } = await customer.call(createRequestUpload, { body: { key: randomUUID() } });
   await customer.upload(uploadUrl, photo);
   return { ...fields, key: randomUUID(), id: requestId, photoUrls: [uploadUrl] };
 }
 
-export const post = async (customer: Person, details: RequestDetails) =>
+export const post = async (customer: Caller, details: RequestDetails) =>
   customer.call(postRequest, { body: await draftRequest(customer, details) });
 
-export const offer = (helper: Person, matchId: string, terms: Omit<Input<typeof makeOffer>['body'], 'key'>) =>
+export const offer = (helper: Caller, matchId: string, terms: Omit<Input<typeof makeOffer>['body'], 'key'>) =>
   helper.call(makeOffer, { params: { matchId }, body: { key: randomUUID(), ...terms } });
 
-export async function fund(customer: Person, offerId: string) {
+export async function fund(customer: Caller, offerId: string) {
   const order = await customer.call(createBookingOrder, { params: { offerId }, body: { key: randomUUID() } });
   return customer.call(confirmOrder, { params: { orderId: order.id } });
 }

@@ -85,7 +85,7 @@ test('a transfer is checked, rejected with a reason, corrected, and books the jo
   await expect(page.getByRole('img', { name: /UPI QR code/ })).toBeVisible();
   await button(page, 'Open UPI app').click();
   await expect(alerts(page)).toContainText(/upi:\/\/pay\?pa=demo@invalid.*&am=550\.00/);
-  await page.getByRole('radio', { name: 'Bank transfer' }).click();
+  await radio(page, 'Bank transfer').click();
   await button(page, 'Copy IFSC').click();
   await expect.poll(() => copied(page)).toBe('DEMO0000000');
   await fill(page, { 'Reference number': '3123' });

@@ -3,7 +3,7 @@ import { createJSONStorage } from 'zustand/middleware';
 import type { Device } from '../../device/device';
 import type { Session } from '../../session/session';
 import { userStorage } from '../../session/user-storage';
-import { newDraft, withoutUploads, type Draft } from './draft';
+import { newDraft, type Draft } from './draft';
 
 /** Each job that is booked again has a draft of its own, so that none replaces a half-written request. */
 export function draftStore(device: Device, session: StoreApi<Session>, bookAgainFrom = 'new') {
@@ -12,9 +12,7 @@ export function draftStore(device: Device, session: StoreApi<Session>, bookAgain
   return {
     async read() {
       const stored = await storage?.getItem(name);
-      if (!stored) return null;
-      const draft = { ...newDraft(), ...stored.state };
-      return draft.album && new Date(draft.album.expiresAt) <= device.now() ? withoutUploads(draft) : draft;
+      return stored ? { ...newDraft(), ...stored.state } : null;
     },
 
     save: (draft: Draft) => void storage?.setItem(name, { state: draft }),

@@ -68,7 +68,7 @@ export const draftForm = (now: () => Date) =>
     }));
 
 export type Draft = z.input<ReturnType<typeof draftForm>>;
-export type ReadyDraft = z.output<ReturnType<typeof draftForm>>;
+type ReadyDraft = z.output<ReturnType<typeof draftForm>>;
 export type DraftForm = UseFormReturn<Draft, unknown, ReadyDraft>;
 
 export const draftPhoto = (uri: string): DraftPhoto => ({ key: randomUUID(), uri });

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useApi } from '../../api/connection';
 import { useDevice } from '../../device/device';
 import { useSessionStore } from '../../session/session';
-import { newDraft, type Draft } from './draft';
+import { newDraft, withoutUploads, type Draft } from './draft';
 import { draftStore } from './draft-store';
 
 /** A post whose answer was lost leaves its draft behind. Rewritten and sent, that would count as a repeat. */
@@ -25,8 +25,9 @@ export function useStartingDraft(past: Job | undefined) {
   }
 
   const open = useEffectEvent(async (left: Draft | null) => {
-    if (left && !(await wasPosted(call, left))) setStart({ draft: left, restored: true });
-    else await startAfresh(left);
+    if (!left || (await wasPosted(call, left))) return startAfresh(left);
+    const wasSwept = left.album && new Date(left.album.expiresAt) <= device.now();
+    setStart({ draft: wasSwept ? withoutUploads(left) : left, restored: true });
   });
 
   useEffect(

@@ -69,13 +69,15 @@ test('signing out needs the server, and ends the session and its pushes there', 
 
   await tab(page, 'Profile').click();
   await page.context().setOffline(true);
-  await expect(row(page, 'Sign out Needs a connection')).toBeDisabled();
+  await button(page, 'Sign out').click();
+  const dialog = page.getByRole('dialog');
+  await expect(dialog).toContainText('Signing out needs a connection');
+  await expect(button(dialog, 'Sign out')).toBeDisabled();
   await page.context().setOffline(false);
 
   await page.route('/auth/sign-out', (route) => route.abort('connectionreset'), { times: 1 });
-  await button(page, 'Sign out').click();
-  await button(page.getByRole('dialog'), 'Sign out').click();
-  await button(page.getByRole('dialog'), 'Retry').click();
+  await button(dialog, 'Sign out').click();
+  await button(dialog, 'Retry').click();
 
   await expect(heading(page, 'Sign in')).toBeVisible();
   expect(await alerts(page).allTextContents()).toEqual([]);

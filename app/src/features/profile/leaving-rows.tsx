@@ -13,17 +13,9 @@ export function LeavingRows() {
   const navigation = useAppNavigation();
   const signOut = useSignOut();
   const [asking, setAsking] = useState(false);
-  const offline = signOut.state.disabled;
   return (
     <Stack>
-      <ListRow
-        icon={LogOut}
-        title={t('accounts.signOut')}
-        subtitle={offline ? t('profile.signOut.offline') : undefined}
-        chevron={false}
-        disabled={offline}
-        onPress={() => setAsking(true)}
-      />
+      <ListRow icon={LogOut} title={t('accounts.signOut')} chevron={false} onPress={() => setAsking(true)} />
       <Divider />
       <ListRow
         danger
@@ -34,7 +26,7 @@ export function LeavingRows() {
       <ConfirmDialog
         visible={asking}
         title={t('profile.signOut.title')}
-        message={t('profile.signOut.message')}
+        message={t(signOut.state.disabled ? 'profile.signOut.offline' : 'profile.signOut.message')}
         confirm={{ label: t('accounts.signOut'), ...signOut.state, onPress: signOut.run }}
         onClose={() => setAsking(false)}
       />

@@ -26,7 +26,7 @@ export const profile = {
   signOut: {
     title: 'Sign out?',
     message: 'Your jobs carry on. Alerts stop, and drafts and unsent messages are erased from this phone.',
-    offline: 'Needs a connection, so that we can stop alerts to this phone',
+    offline: 'Signing out needs a connection, so that we can stop alerts to this phone.',
   },
   deletion: {
     title: 'Delete account',

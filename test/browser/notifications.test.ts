@@ -1,14 +1,9 @@
-import { randomUUID } from 'node:crypto';
-import { sendMessage } from '@oddjobs/core/api/chat';
 import { cancelJob } from '@oddjobs/core/api/jobs';
 import { expect } from '@playwright/test';
 import { offer } from '../../dev/server/people/errands';
-import { jobAt, newCustomer } from '../support/scenes';
+import { jobAt, newCustomer, say } from '../support/scenes';
 import { test } from './support/fixtures';
 import { button, heading, row, tab, text } from './support/locators';
-
-const say = (person, matchId, words) =>
-  person.call(sendMessage, { params: { matchId }, body: { key: randomUUID(), text: words } });
 
 async function expectToOpen(page, entry, landmark) {
   await row(page, entry).click();

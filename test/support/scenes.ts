@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sendMessage } from '@oddjobs/core/api/chat';
 import { arrive, completeJob, startJob } from '@oddjobs/core/api/jobs';
 import { listMyMatches } from '@oddjobs/core/api/matching';
 import sharp from 'sharp';
@@ -54,6 +55,9 @@ export const yardJob = (spot, details = {}) => ({
   ...spot,
   ...details,
 });
+
+export const say = (person, matchId, text) =>
+  person.call(sendMessage, { params: { matchId }, body: { key: randomUUID(), text } });
 
 const stages = {
   async Open(job) {

@@ -1,5 +1,6 @@
 import type { Point } from '@oddjobs/core/geo';
 import type { Language } from '@oddjobs/core/texts/languages';
+import type { ImageRef } from 'expo-image';
 import type { ComponentType } from 'react';
 import { requiredContext } from '../required-context';
 
@@ -68,6 +69,14 @@ export interface Device {
   /** Null where there is no map, and screens then show the address. */
   Map: ComponentType<MapProps> | null;
   DateTimeInput: ComponentType<DateTimeInputProps>;
+  picker: {
+    /** Gives whether the camera may be used. */
+    askForCamera: () => Promise<boolean>;
+    /** Gives none if the user backs out. Not every system keeps to `most`. */
+    chooseFiles: (most: number) => Promise<{ uri: string; width: number; height: number }[]>;
+    /** Gives the URI of a JPEG copy that is small enough to send. Rejects what is not a picture. */
+    resize: (source: string | ImageRef) => Promise<string>;
+  };
   photos: {
     /** Gives the URI of a copy that outlives a restart, until it is discarded or the user signs out. */
     keep: (uri: string) => Promise<string>;

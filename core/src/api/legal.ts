@@ -11,6 +11,8 @@ export const legalPaths = {
 
 export type LegalPage = keyof typeof legalPaths;
 
+export const legalPages = Object.keys(legalPaths) as LegalPage[];
+
 const operatorContact = z.object({
   name: z.string(),
   email: z.string().optional(),

@@ -1,6 +1,8 @@
+import type { Page } from '@playwright/test';
+
 // Screens lower in the stack, and other tabs, stay in the page. These find only what the user can reach.
 
-const byRole = (role) => (page, name) => page.getByRole(role, { name, exact: true });
+const byRole = (role: Parameters<Page['getByRole']>[0]) => (page: Page, name: string | RegExp) => page.getByRole(role, { name, exact: true });
 
 export const button = byRole('button');
 export const link = byRole('link');
@@ -10,15 +12,15 @@ export const radio = byRole('radio');
 export const tab = byRole('tab');
 
 /** A row is named by all that it says, so this takes any part of that. */
-export const row = (page, words) => page.getByRole('button', { name: words });
+export const row = (page: Page, words: string | RegExp) => page.getByRole('button', { name: words });
 
-export const text = (page, words) =>
+export const text = (page: Page, words: string | RegExp) =>
   page.getByText(words).and(page.locator(':visible:not([aria-hidden="true"] *)'));
 
 /** Field errors, toasts and the offline banner. */
-export const alerts = (page) => page.getByRole('alert');
+export const alerts = (page: Page) => page.getByRole('alert');
 
 /** Types into each field, by its label. */
-export async function fill(page, values) {
+export async function fill(page: Page, values: Record<string, string>) {
   for (const [label, value] of Object.entries(values)) await field(page, label).fill(value);
 }

@@ -13,6 +13,7 @@ import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { adultBirthday } from './adult-birthday';
 import { useCreateAccount } from './data';
+import { BirthdayField, PhoneField } from './fields';
 import { WelcomeHeader, WelcomeTitle } from './welcome';
 
 export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>) {
@@ -62,23 +63,8 @@ export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>
         hint={t('accounts.fields.passwordHint')}
         onNext={() => setFocus('phone')}
       />
-      <TextField
-        control={control}
-        name="phone"
-        kind="phone"
-        label={t('accounts.fields.phone')}
-        hint={t('accounts.fields.phoneHint')}
-        onNext={() => setFocus('birthday')}
-      />
-      <TextField
-        control={control}
-        name="birthday"
-        optional
-        keyboardType="numbers-and-punctuation"
-        label={t('accounts.fields.birthday')}
-        hint={t('accounts.fields.birthdayHint')}
-        onDone={submit}
-      />
+      <PhoneField control={control} name="phone" onNext={() => setFocus('birthday')} />
+      <BirthdayField control={control} name="birthday" onDone={submit} />
       <Stack>
         <Text variant="small" tone="inkSoft">
           {t('accounts.create.agreement')}

@@ -11,6 +11,7 @@ import { Screen } from '../../ui/screen';
 import { TextField } from '../../ui/text-field';
 import { showToast } from '../../ui/toast';
 import { useRequestResetCode, useResetPassword } from './data';
+import { NewPasswordField } from './fields';
 
 export function ResetPasswordScreen({ navigation, route }: ScreenProps<'ResetPassword'>) {
   const { t } = useTranslation();
@@ -39,14 +40,7 @@ export function ResetPasswordScreen({ navigation, route }: ScreenProps<'ResetPas
         label={t('accounts.fields.code')}
         onNext={() => form.setFocus('newPassword')}
       />
-      <TextField
-        control={form.control}
-        name="newPassword"
-        kind="newPassword"
-        label={t('accounts.fields.newPassword')}
-        hint={t('accounts.fields.passwordHint')}
-        onDone={submit}
-      />
+      <NewPasswordField control={form.control} name="newPassword" onDone={submit} />
       <Button
         variant="quiet"
         label={t('accounts.reset.sendAgain')}

@@ -1,4 +1,4 @@
-import { legalPaths, type LegalPage, type OperatorContact } from '@oddjobs/core/api/legal';
+import { legalPages, type OperatorContact } from '@oddjobs/core/api/legal';
 import { wordLegalPage, wordOperatorContact } from '@oddjobs/core/texts/word-legal-page';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device';
@@ -14,8 +14,6 @@ import { Skeleton } from '../../ui/skeleton';
 import { showToast } from '../../ui/toast';
 import { useOperatorContact } from './data';
 import { LegalSection } from './legal-section';
-
-const pages = Object.keys(legalPaths) as LegalPage[];
 
 function ContactRows({ contact }: { contact: OperatorContact }) {
   const { t } = useTranslation();
@@ -33,7 +31,7 @@ function ContactRows({ contact }: { contact: OperatorContact }) {
 export function LegalScreen({ navigation, route }: ScreenProps<'Legal'>) {
   const { t } = useTranslation();
   const { title, sections } = wordLegalPage(t, route.params.page);
-  const otherPages = pages.filter((page) => page !== route.params.page);
+  const otherPages = legalPages.filter((page) => page !== route.params.page);
   return (
     <Screen header={<Header title={title} onBack={() => navigation.goBack()} />}>
       {sections.map((section) => (

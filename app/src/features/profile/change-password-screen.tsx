@@ -10,6 +10,7 @@ import { Header } from '../../ui/header';
 import { Screen } from '../../ui/screen';
 import { TextField } from '../../ui/text-field';
 import { showToast } from '../../ui/toast';
+import { NewPasswordField } from '../accounts/fields';
 import { useChangePassword } from './data';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
@@ -46,14 +47,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
         label={t('profile.password.current')}
         onNext={() => form.setFocus('newPassword')}
       />
-      <TextField
-        control={form.control}
-        name="newPassword"
-        kind="newPassword"
-        label={t('accounts.fields.newPassword')}
-        hint={t('accounts.fields.passwordHint')}
-        onDone={submit}
-      />
+      <NewPasswordField control={form.control} name="newPassword" onDone={submit} />
     </Screen>
   );
 }

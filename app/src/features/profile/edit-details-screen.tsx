@@ -15,6 +15,7 @@ import { Screen } from '../../ui/screen';
 import { TextField } from '../../ui/text-field';
 import { showToast } from '../../ui/toast';
 import { useMe } from '../accounts/data';
+import { BirthdayField, PhoneField } from '../accounts/fields';
 import { AvatarPicker } from '../photos/avatar-picker';
 import { useUpdateDetails } from './data';
 import { detailsSchema, isNewEmail, typedDetails } from './details-form';
@@ -70,23 +71,8 @@ function DetailsForm({ me, header }: { me: User; header: ReactNode }) {
           onNext={() => setFocus('phone')}
         />
       )}
-      <TextField
-        control={control}
-        name="phone"
-        kind="phone"
-        label={t('accounts.fields.phone')}
-        hint={t('accounts.fields.phoneHint')}
-        onNext={() => setFocus('birthday')}
-      />
-      <TextField
-        control={control}
-        name="birthday"
-        optional
-        keyboardType="numbers-and-punctuation"
-        label={t('accounts.fields.birthday')}
-        hint={t('accounts.fields.birthdayHint')}
-        onDone={disabled ? undefined : submit}
-      />
+      <PhoneField control={control} name="phone" onNext={() => setFocus('birthday')} />
+      <BirthdayField control={control} name="birthday" onDone={disabled ? undefined : submit} />
       <DiscardGuard unsaved={form.formState.isDirty || uploading} />
     </Screen>
   );

@@ -19,7 +19,7 @@ import { useDownloadMyData } from './data';
 
 const languageOptions = languages.map((value) => ({ value, label: languageNames[value] }));
 
-const legalPages: { page: LegalPage; icon: IconGlyph }[] = [
+const legalRows: { page: LegalPage; icon: IconGlyph }[] = [
   { page: 'contact', icon: LifeBuoy },
   { page: 'terms', icon: FileText },
   { page: 'privacy', icon: ShieldCheck },
@@ -84,7 +84,7 @@ export function AboutSection() {
           title={t('profile.replayTutorial')}
           onPress={() => navigation.navigate('Tutorial')}
         />
-        {legalPages.map(({ page, icon }) => (
+        {legalRows.map(({ page, icon }) => (
           <ListRow
             key={page}
             icon={icon}

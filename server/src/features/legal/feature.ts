@@ -1,9 +1,9 @@
 import accepts from '@fastify/accepts';
-import { getOperatorContact, legalPaths } from '@oddjobs/core/api/legal';
+import { getOperatorContact, legalPages, legalPaths } from '@oddjobs/core/api/legal';
 import { languages } from '@oddjobs/core/texts/languages';
 import * as z from 'zod';
 import type { Feature } from '../../context';
-import { legalPages, renderLegalPage } from './page';
+import { renderLegalPage } from './page';
 
 const spoken = z.enum(languages).catch('en');
 

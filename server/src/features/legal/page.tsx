@@ -1,10 +1,8 @@
-import { legalPaths, type LegalPage, type OperatorContact } from '@oddjobs/core/api/legal';
+import { legalPages, legalPaths, type LegalPage, type OperatorContact } from '@oddjobs/core/api/legal';
 import { languageNames, languages, type Language } from '@oddjobs/core/texts/languages';
 import { wordLegalPage, wordOperatorContact } from '@oddjobs/core/texts/word-legal-page';
 import { render } from 'preact-render-to-string';
 import { textsIn } from '../../platform/texts';
-
-export const legalPages = Object.keys(legalPaths) as LegalPage[];
 
 const linkTo = (page: LegalPage, language: Language) => `${legalPaths[page]}?language=${language}`;
 

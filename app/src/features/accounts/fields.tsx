@@ -1,0 +1,46 @@
+import type { FieldPath, FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { Bound } from '../../ui/field';
+import { TextField } from '../../ui/text-field';
+
+interface Props<Values extends FieldValues, Output> extends Bound<Values, FieldPath<Values>, Output> {
+  onNext?: () => void;
+  onDone?: () => unknown;
+}
+
+export function PhoneField<Values extends FieldValues, Output>(props: Props<Values, Output>) {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      kind="phone"
+      label={t('accounts.fields.phone')}
+      hint={t('accounts.fields.phoneHint')}
+      {...props}
+    />
+  );
+}
+
+export function BirthdayField<Values extends FieldValues, Output>(props: Props<Values, Output>) {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      optional
+      keyboardType="numbers-and-punctuation"
+      label={t('accounts.fields.birthday')}
+      hint={t('accounts.fields.birthdayHint')}
+      {...props}
+    />
+  );
+}
+
+export function NewPasswordField<Values extends FieldValues, Output>(props: Props<Values, Output>) {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      kind="newPassword"
+      label={t('accounts.fields.newPassword')}
+      hint={t('accounts.fields.passwordHint')}
+      {...props}
+    />
+  );
+}

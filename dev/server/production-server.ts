@@ -6,8 +6,11 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 import { serverFile } from '@oddjobs/server/platform/server-file';
+import manifest from '../../package.json' with { type: 'json' };
 
 const run = promisify(execFile);
+
+const heapFlags = manifest.scripts.start.split(' ').filter((word) => word.startsWith('--'));
 
 /** The settings that let customers pay by transfer. */
 export const transferSettings = {
@@ -41,7 +44,7 @@ export async function runOperatorCommand(databaseUrl: string, args: string[], pa
 export async function startProductionServer(settings: Record<string, string>) {
   await buildOnce();
   const cwd = await mkdtemp(join(tmpdir(), 'oddjobs-server-'));
-  const child = spawn(process.execPath, [serverFile('dist/main.js')], {
+  const child = spawn(process.execPath, [...heapFlags, serverFile('dist/main.js')], {
     cwd,
     env: { ENCRYPTION_KEY, PORT: '0', ...settings },
     stdio: ['ignore', 'pipe', 'inherit'],

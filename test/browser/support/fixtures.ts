@@ -1,13 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { startServer } from '../../support/test-server';
 import { createConsoleLog } from './console-log';
-import { serveApp } from './serve-app';
-
-/** What the browser device holds once this user has signed in. */
-function storedSignIn({ id, token }, role) {
-  const state = { userId: id, role, hasSignedIn: true };
-  return { 'app.token': token, 'app.session': JSON.stringify({ state }) };
-}
+import { serveApp, storedSignIn } from './serve-app';
 
 export const test = base.extend({
   /** Set it with `test.use` to replace some of the server's stand-ins. */

@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 
 // Screens lower in the stack, and other tabs, stay in the page. These find only what the user can reach.
 
-const byRole = (role: Parameters<Page['getByRole']>[0]) => (page: Page, name: string | RegExp) => page.getByRole(role, { name, exact: true });
+const byRole = (role: Parameters<Page['getByRole']>[0]) => (page: Page, name: string | RegExp) =>
+  page.getByRole(role, { name, exact: true });
 
 export const button = byRole('button');
 export const link = byRole('link');

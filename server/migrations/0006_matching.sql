@@ -25,7 +25,7 @@ do $$
 declare
   score_floor numeric;
 begin
-  foreach score_floor in array array[0.71, 0.61, 0.5, 0] loop
+  foreach score_floor in array array[0.76, 0.74, 0.7, 0.65, 0.5, 0] loop
     execute format(
       'create index %I on helper_profiles
          using gist (reach_box(home_lat, home_lng, radius_km, rating_avg, jobs_completed, %2$s))

@@ -1,6 +1,6 @@
 import { liveStatuses } from '@oddjobs/core/job-flow';
 import { limits } from '@oddjobs/core/limits';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import { notBlocked } from '../accounts/blocks';
 import { statusIn } from '../requests/status';
 
@@ -30,7 +30,7 @@ export const isFree = sql<boolean>`(
     < ${sql.lit(limits.bookedJobsPerHelper)}
 )`;
 
-/** Lets the index of Open requests find those near a helper. The extra km allows for the snapping. */
-export const isOpenNearHelper = sql<boolean>`(
-  ${statusIn(['Open'])} and point(area_lng, area_lat) <@ box_around(home_lat, home_lng, radius_km + 1)
+/** Lets the index of Open requests find those whose area may be this near to the helper's home. */
+export const isOpenWithin = (km: Expression<number>) => sql<boolean>`(
+  ${statusIn(['Open'])} and point(area_lng, area_lat) <@ box_around(home_lat, home_lng, ${km})
 )`;

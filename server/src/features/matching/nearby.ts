@@ -8,7 +8,8 @@ import { transact } from '../../platform/transaction';
 import { lockUser } from '../accounts/users';
 import { outlineColumns } from '../requests/lists';
 import { lockRequest } from '../requests/request';
-import { isFree, isOpenNearHelper, kmToArea, shownKm, suitsWithin } from './eligibility';
+import { bandsBetween } from './bands';
+import { isFree, isOpenWithin, kmToArea, shownKm, suitsWithin } from './eligibility';
 import { addMatches, tellOfNewHelpers } from './match-request';
 import { selectCandidates } from './scoring';
 import { readThread } from './views';
@@ -19,6 +20,8 @@ const wantsVolunteers = sql<boolean>`(
   from matches where request_id = requests.id
 )`;
 
+const ringsKm = [0, 1, 2, 4, 8, 16, limits.radiusKm.max + 1];
+
 /** Nearest first. As in the ranking, `offset 0` keeps the costly checks for the rows that are reached. */
 const selectNearby = (
   db: Database,
@@ -27,28 +30,25 @@ const selectNearby = (
   only: { id?: string; categoryId?: CategoryId },
 ) =>
   db
-    .selectFrom(
-      db
-        .selectFrom(['helperProfiles', 'requests'])
-        .select([
-          ...outlineColumns,
-          'id',
-          'createdAt',
-          'areaLat as lat',
-          'areaLng as lng',
-          'customerId',
-          'userId',
-        ])
-        .select([kmToArea.as('km'), shownKm.as('distanceKm')])
-        .where((eb) => eb.and({ userId: helperId, ...only }))
-        .where((eb) => eb.and([eb('nearbyAt', '<=', now), isOpenNearHelper, suitsWithin(kmToArea)]))
-        .orderBy('km')
+    .selectFrom('helperProfiles')
+    .innerJoin(bandsBetween(ringsKm), (join) => join.onRef('band.low', '<=', 'radiusKm'))
+    .crossJoinLateral((eb) =>
+      eb
+        .selectFrom('requests')
+        .select([...outlineColumns, 'id', 'createdAt', 'areaLat as lat', 'areaLng as lng', 'customerId'])
+        .select(shownKm.as('distanceKm'))
+        .where((eb) => eb.and(only))
+        .where('nearbyAt', '<=', now)
+        .where(isOpenWithin(sql`least(band.high, radius_km)`))
+        .where(sql<boolean>`${kmToArea} >= band.low and ${kmToArea} < band.high`)
+        .where(suitsWithin(kmToArea))
+        .orderBy(kmToArea)
         .offset(sql.lit(0))
         .as('requests'),
     )
-    .selectAll()
-    .where(sql<boolean>`(select ${wantsVolunteers} and ${isFree})`)
-    .orderBy('km');
+    .selectAll('requests')
+    .where('userId', '=', helperId)
+    .where(sql<boolean>`(select ${wantsVolunteers} and ${isFree})`);
 
 export const listNearby = ({ db, clock }: Context, helperId: string, categoryId?: CategoryId) =>
   selectNearby(db, helperId, clock.now(), { categoryId }).limit(limits.nearbyJobs).execute();

@@ -1,6 +1,6 @@
 import type { Context } from '../../context';
 import { requestTimer } from '../requests/timer';
-import { isFree, isOpenNearHelper, kmToJob, suitsWithin } from './eligibility';
+import { isFree, isOpenWithin, kmToJob, suitsWithin } from './eligibility';
 import { rematch } from './match-request';
 
 export const rematchUnmatched = requestTimer({
@@ -17,7 +17,8 @@ export async function matchHelper(context: Context, { helperId }: { helperId: st
         .select('requests.id as requestId')
         .where('userId', '=', helperId)
         .where('rematchAt', 'is not', null)
-        .where((eb) => eb.and([isOpenNearHelper, suitsWithin(kmToJob), isFree])),
+        // The extra km allows for the snapping.
+        .where((eb) => eb.and([isOpenWithin(eb('radiusKm', '+', 1)), suitsWithin(kmToJob), isFree])),
     fire: rematch,
   });
   await rematchInRange(context);

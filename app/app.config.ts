@@ -8,10 +8,17 @@ import { palettes } from './src/ui/palette';
 
 const {
   ANDROID_MAPS_API_KEY,
+  EAS_BUILD_PROFILE = 'development',
   EAS_PROJECT_ID,
+  EXPO_PUBLIC_API_URL,
   GOOGLE_SERVICES_JSON,
   APP_ID = 'app.oddjobs.mobile',
 } = process.env as Partial<Record<string, string>>;
+
+const isRelease = EAS_BUILD_PROFILE !== 'development';
+if (isRelease && !EXPO_PUBLIC_API_URL?.startsWith('https://')) {
+  throw new Error(`A ${EAS_BUILD_PROFILE} build needs EXPO_PUBLIC_API_URL, the server's https:// address.`);
+}
 
 const reasons = english.permissionReasons;
 
@@ -32,6 +39,7 @@ const linkedToUser = [
   'PhysicalAddress',
   'PhotosorVideos',
   'EmailsOrTextMessages',
+  'CustomerSupport',
   'OtherUserContent',
   'PaymentInfo',
   'PurchaseHistory',
@@ -55,6 +63,14 @@ const accessReasons = {
   DiskSpace: 'E174.1',
 };
 
+/** The template and the libraries ask for these, for features that the app doesn't use. */
+const unusedPermissions = [
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
+  'SYSTEM_ALERT_WINDOW',
+  'RECEIVE_BOOT_COMPLETED',
+];
+
 export default {
   name: 'Odd Jobs',
   slug: 'oddjobs',
@@ -68,6 +84,11 @@ export default {
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // Plain HTTP is only for `npm run dev:phone`. Android likewise allows it in debug builds alone.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: !isRelease },
+      LSApplicationQueriesSchemes: ['tel'],
+    },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyCollectedDataTypes: [...linkedToUser, 'CrashData'].map(collected),
@@ -83,9 +104,7 @@ export default {
     // The stored answers hold other people's addresses.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: palettes.light.cloth },
-    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    blockedPermissions: unusedPermissions.map((name) => `android.permission.${name}`),
   },
   plugins: [
     [

@@ -1,3 +1,4 @@
+import './src/device/crypto';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { App } from './src/app';

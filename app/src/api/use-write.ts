@@ -1,5 +1,4 @@
 import { ApiError, errorStatuses } from '@oddjobs/core/errors';
-import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -51,7 +50,7 @@ export function useWrite<Result, Input extends unknown[]>(
   const running = useRef(false);
   const keys = useRef<Partial<Record<string, string>>>({});
 
-  const keyFor = (intent: unknown) => (keys.current[JSON.stringify(intent)] ??= randomUUID());
+  const keyFor = (intent: unknown) => (keys.current[JSON.stringify(intent)] ??= crypto.randomUUID());
 
   function explain(failure: unknown, retry: () => Promise<void>) {
     const error = failure instanceof ApiError ? failure : new ApiError('unexpected');

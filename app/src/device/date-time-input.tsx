@@ -1,5 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { Text } from '../ui/text';
 import { radius, space, useTheme } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
@@ -7,7 +8,7 @@ import type { DateTimeInputProps } from './device';
 
 const useLocale = () => `${useTranslation().i18n.language}-IN`;
 
-export function IosDateTimeInput({ label, onChange, ...picker }: DateTimeInputProps) {
+function IosDateTimeInput({ label, onChange, ...picker }: DateTimeInputProps) {
   const { colors } = useTheme();
   return (
     <DateTimePicker
@@ -22,7 +23,7 @@ export function IosDateTimeInput({ label, onChange, ...picker }: DateTimeInputPr
 }
 
 /** Android's pickers are dialogs, so this is the field that opens one. */
-export function AndroidDateTimeInput({ label, onChange, ...picker }: DateTimeInputProps) {
+function AndroidDateTimeInput({ label, onChange, ...picker }: DateTimeInputProps) {
   const { colors } = useTheme();
   const shown = new Intl.DateTimeFormat(
     useLocale(),
@@ -48,3 +49,5 @@ export function AndroidDateTimeInput({ label, onChange, ...picker }: DateTimeInp
     </Touchable>
   );
 }
+
+export const DateTimeInput = Platform.OS === 'ios' ? IosDateTimeInput : AndroidDateTimeInput;

@@ -6,7 +6,8 @@ import { requiredContext } from '../required-context';
 
 type Unsubscribe = () => void;
 
-export type Position = { outcome: 'found'; point: Point } | { outcome: 'denied' | 'unavailable' | 'timeout' };
+export type Position =
+  { outcome: 'found'; point: Point } | { outcome: 'denied' | 'approximate' | 'unavailable' | 'timeout' };
 
 /** A map fills its parent. */
 export interface MapProps {
@@ -93,6 +94,10 @@ export interface Device {
     getToken: (channelName: string) => Promise<string>;
     /** Also tells of the tap that started the app. */
     watchTaps: (listener: (tap: PushTap) => void) => Unsubscribe;
+    /** Pushes about this request show no banner while the app is open. */
+    mute: (requestId: string) => Unsubscribe;
+    /** Takes the delivered ones off the phone's list. */
+    dismissAll: () => Promise<void>;
   } | null;
   shareFile: (file: { name: string; mimeType: string; text: string }) => Promise<void>;
   shareText: (text: string) => Promise<void>;

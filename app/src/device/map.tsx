@@ -1,5 +1,5 @@
 import type { Point } from '@oddjobs/core/geo';
-import { useEffect, useRef } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import MapView, { Circle, Marker, type LatLng } from 'react-native-maps';
 import { useTheme } from '../ui/theme';
@@ -18,10 +18,14 @@ export function NativeMap({ label, centre, spanMetres, pin, area, onPin }: MapPr
   const { colors, dark } = useTheme();
   const map = useRef<MapView>(null);
   const { lat, lng } = centre;
+  const region = useMemo(() => regionOf({ lat, lng }, spanMetres), [lat, lng, spanMetres]);
+  const [firstRegion] = useState(region);
+  const [ready, setReady] = useState(false);
 
+  // Google's map drops a move that comes before it is ready, and throws at one before it has a size.
   useEffect(() => {
-    map.current?.animateToRegion(regionOf({ lat, lng }, spanMetres));
-  }, [lat, lng, spanMetres]);
+    if (ready && region !== firstRegion) map.current?.animateToRegion(region);
+  }, [ready, region, firstRegion]);
 
   const placePin = ({ nativeEvent: { coordinate } }: { nativeEvent: { coordinate: LatLng } }) =>
     onPin?.({ lat: coordinate.latitude, lng: coordinate.longitude });
@@ -37,7 +41,8 @@ export function NativeMap({ label, centre, spanMetres, pin, area, onPin }: MapPr
       <MapView
         ref={map}
         style={{ flex: 1 }}
-        initialRegion={regionOf(centre, spanMetres)}
+        initialRegion={firstRegion}
+        onMapReady={() => setReady(true)}
         userInterfaceStyle={dark ? 'dark' : 'light'}
         rotateEnabled={false}
         pitchEnabled={false}

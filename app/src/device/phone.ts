@@ -1,14 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { watchCrashes } from './crashes';
-import { AndroidDateTimeInput, IosDateTimeInput } from './date-time-input';
+import { DateTimeInput } from './date-time-input';
 import type { Device } from './device';
 import { language } from './language';
+import { openUrl } from './links';
 import { locate } from './location';
 import { NativeMap } from './map';
 import { watchNetwork } from './network';
 import { photos } from './photos';
+import { picker } from './picker';
 import { createPush } from './push';
 import { shareFile, shareText } from './sharing';
 import { tokenStore } from './token-store';
@@ -30,11 +32,12 @@ export const phone: Device = {
   locate,
   // Google's map ends the app when it is drawn without a key.
   Map: isIos || build.hasAndroidMapsKey ? NativeMap : null,
-  DateTimeInput: isIos ? IosDateTimeInput : AndroidDateTimeInput,
+  DateTimeInput,
+  picker,
   photos,
   push: build.eas?.projectId ? createPush(build.eas.projectId) : null,
   shareFile,
   shareText,
-  openUrl: (url) => Linking.openURL(url),
+  openUrl,
   watchCrashes,
 };

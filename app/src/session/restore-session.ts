@@ -8,13 +8,14 @@ const STORAGE_KEY = 'session';
 
 const signedOut = { token: null, userId: null, role: 'customer', isNewcomer: false } as const;
 
-async function eraseUserData({ tokenStore, storage, photos }: Device) {
+async function eraseUserData({ tokenStore, storage, photos, push }: Device) {
   const keys = (await storage.getAllKeys()).filter((key) => key !== STORAGE_KEY);
   await Promise.all([
     tokenStore.erase(),
     ...keys.map((key) => storage.removeItem(key)),
     Image.clearMemoryCache(),
     Image.clearDiskCache(),
+    push?.dismissAll(),
   ]);
   photos.discardAll();
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useModalTurn } from '../device/modal-turns';
 import { ToastHost } from './toast';
 
 export interface OverlayProps {
@@ -13,7 +14,8 @@ export interface OverlayProps {
 }
 
 /** A Modal is a window of its own, so it needs its own safe areas and toasts. Android's back closes it. */
-export function Overlay({ visible, title, onClose, onDismiss, children }: OverlayProps) {
+export function Overlay({ visible: wanted, title, onClose, onDismiss, children }: OverlayProps) {
+  const visible = useModalTurn(wanted);
   return (
     <Modal
       visible={visible}

@@ -58,7 +58,7 @@ export function Photo({ source, label, size, aspectRatio = 4 / 3, whole, onPress
     <>
       {state === 'loading' && <Icon icon={ImageIcon} tone="outline" />}
       <Image
-        accessible
+        accessible={!onPress}
         accessibilityLabel={label}
         source={source}
         contentFit={whole ? 'contain' : 'cover'}

@@ -1,5 +1,6 @@
 import { createContext, useCallback, useRef, type ReactNode } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useFieldAboveKeyboard } from '../device/use-field-above-keyboard';
 import { space } from './theme';
 import { useRefreshControl } from './use-refresh-control';
 
@@ -16,6 +17,7 @@ export function Scroller({ children, contentStyle, onRefresh }: ScrollerProps) {
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const refreshControl = useRefreshControl(onRefresh);
+  useFieldAboveKeyboard(scroll, content);
   const reveal = useCallback((view: View) => {
     if (!content.current) return;
     view.measureLayout(content.current, (_left, top) => scroll.current?.scrollTo({ y: top - space.lg }));

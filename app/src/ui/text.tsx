@@ -1,4 +1,9 @@
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import {
+  Platform,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 import type { fonts } from './fonts';
 import type { Color } from './palette';
 import { useTheme } from './theme';
@@ -9,10 +14,14 @@ const face = (fontFamily: keyof typeof fonts, fontSize: number, lineHeight: numb
   lineHeight,
 });
 
+/** A phone cuts off what rises above the first line, and Eczar's Hindi vowel signs need one this tall. */
+const eczar = (fontSize: number, lineInBrowser: number) =>
+  face('Eczar_600SemiBold', fontSize, Platform.OS === 'web' ? lineInBrowser : Math.ceil(fontSize * 1.72));
+
 export const typeScale = {
-  display: face('Eczar_600SemiBold', 30, 42),
-  title: face('Eczar_600SemiBold', 23, 34),
-  heading: face('Eczar_600SemiBold', 18, 28),
+  display: eczar(30, 42),
+  title: eczar(23, 34),
+  heading: eczar(18, 28),
   body: face('Mukta_400Regular', 17, 26),
   strong: face('Mukta_600SemiBold', 17, 26),
   small: face('Mukta_400Regular', 15, 22),

@@ -2,6 +2,7 @@ import type { Device } from '@oddjobs/app/src/device/device';
 import { language } from '@oddjobs/app/src/device/language';
 import { locate } from '@oddjobs/app/src/device/location';
 import { watchNetwork } from '@oddjobs/app/src/device/network';
+import { picker } from '@oddjobs/app/src/device/picker';
 import type { Client } from '@oddjobs/core/client';
 import { tabSettings } from '../tab-settings';
 import { DateTimeInput } from './date-time-input';
@@ -33,6 +34,7 @@ export const createBrowserDevice = (devServer: Client, tileUrl: string | undefin
   },
   Map: tabSettings.hasMap() ? (props) => <GridMap {...props} tileUrl={tileUrl} /> : null,
   DateTimeInput,
+  picker,
   photos,
   push,
   shareFile,

@@ -11,6 +11,8 @@ export const push: Device['push'] = {
   askPermission: allow,
   openSettings: allow,
   getToken: () => Promise.resolve(String(sessionStorage['dev.pushToken'])),
+  mute: () => () => undefined,
+  dismissAll: () => Promise.resolve(),
   watchTaps(listener) {
     const tell = (event: Event) => listener((event as CustomEvent<PushTap>).detail);
     addEventListener('push-tap', tell);

@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { useMutedPushes } from '../../device/use-muted-pushes';
 import type { ScreenProps } from '../../navigation/routes';
 import { Header } from '../../ui/header';
 import { Stack } from '../../ui/layout';
@@ -27,6 +28,7 @@ const IN_SIGHT = 3;
 
 function Conversation({ thread, messages }: { thread: Thread; messages: Messages }) {
   const { t } = useTranslation();
+  useMutedPushes(thread.requestId);
   const queue = useStore(
     useUnsent().outbox.store,
     useShallow((outbox) => outbox.queue.filter(({ matchId }) => matchId === thread.id)),

@@ -91,6 +91,8 @@ export function MessageList({ thread, otherName, entries, messages }: MessageLis
         onEndReachedThreshold={1}
         onScroll={({ nativeEvent }) => setAtEnd(nativeEvent.contentOffset.y < NEAR_END)}
         maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_END }}
+        // Android would detach a row that the keyboard pushes out of view, and close a sheet opened from it.
+        removeClippedSubviews={false}
         initialNumToRender={15}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}

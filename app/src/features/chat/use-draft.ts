@@ -1,5 +1,4 @@
 import { sendMessage } from '@oddjobs/core/api/chat';
-import { randomUUID } from 'expo-crypto';
 import { useStore } from 'zustand';
 import { useDevice } from '../../device/device';
 import { emptyDraft, type Draft } from './drafts';
@@ -30,7 +29,7 @@ export function useDraft(matchId: string) {
   function send() {
     const ready = check(latest()).content;
     if (!ready) return;
-    void outbox.send({ ...ready, id: randomUUID(), matchId, sentAt: now().toISOString() });
+    void outbox.send({ ...ready, id: crypto.randomUUID(), matchId, sentAt: now().toISOString() });
     change(matchId, emptyDraft);
   }
 

@@ -1,5 +1,4 @@
 import { createAvatarUpload } from '@oddjobs/core/api/photos';
-import { randomUUID } from 'expo-crypto';
 import CameraIcon from 'lucide-react-native/icons/camera';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,11 +24,11 @@ export function AvatarPicker({ name, value, onChange, onPendingChange }: AvatarP
   const { t } = useTranslation();
   const { call } = useApi();
   const saved = usePhotoSource(value, 'thumbnail');
-  const [key, setKey] = useState(randomUUID);
+  const [key, setKey] = useState(() => crypto.randomUUID());
   const [unsent, setUnsent] = useState<{ uri: string }>();
 
   function hold(photo: typeof unsent) {
-    setKey(randomUUID());
+    setKey(crypto.randomUUID());
     setUnsent(photo);
     onPendingChange?.(photo !== undefined);
   }

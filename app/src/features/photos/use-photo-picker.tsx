@@ -1,12 +1,12 @@
-import { useCameraPermissions, type CameraType } from 'expo-camera';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import type { CameraType } from 'expo-camera';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { limits } from '@oddjobs/core/limits';
+import { useDevice } from '../../device/device';
+import { letModalLeave } from '../../device/modal-turns';
 import { showToast } from '../../ui/toast';
 import { Camera } from './camera';
-import { resizePhoto } from './resize';
 
 interface Options {
   /** Gets each photo as a resized local JPEG. */
@@ -19,7 +19,7 @@ interface Options {
 /** `open` starts the camera, or the file picker where the camera is denied. Render `camera` anywhere. */
 export function usePhotoPicker({ onPicked, facing = 'back', most = 1 }: Options) {
   const { t } = useTranslation();
-  const [, askForCamera] = useCameraPermissions({ get: false });
+  const { picker } = useDevice();
   const [cameraOpen, setCameraOpen] = useState(false);
   const [busy, setBusy] = useState(false);
 
@@ -28,18 +28,15 @@ export function usePhotoPicker({ onPicked, facing = 'back', most = 1 }: Options)
   async function accept(uri: string) {
     setCameraOpen(false);
     setBusy(true);
-    await resizePhoto(uri)
+    await picker
+      .resize(uri)
       .then(onPicked, refuseFile)
       .finally(() => setBusy(false));
   }
 
   async function chooseFiles() {
-    const choice = await launchImageLibraryAsync({
-      allowsMultipleSelection: most > 1,
-      selectionLimit: most,
-    }).catch(() => null);
-    if (!choice) return refuseFile();
-    const files = choice.assets ?? [];
+    const files = await picker.chooseFiles(most).catch(() => null);
+    if (!files) return refuseFile();
     // Not every system's picker keeps to the limit.
     if (files.length > most) showToast.error(t('photos.tooMany', { count: most }));
     for (const { uri, width, height } of files.slice(0, most)) {
@@ -50,13 +47,13 @@ export function usePhotoPicker({ onPicked, facing = 'back', most = 1 }: Options)
 
   function chooseFilesInstead() {
     setCameraOpen(false);
-    void chooseFiles();
+    void letModalLeave().then(chooseFiles);
   }
 
   async function open() {
     Keyboard.dismiss();
-    if ((await askForCamera()).granted) setCameraOpen(true);
-    else chooseFilesInstead();
+    if (await picker.askForCamera()) setCameraOpen(true);
+    else void chooseFiles();
   }
 
   const camera = cameraOpen && (

@@ -3,7 +3,6 @@ import { requestFields } from '@oddjobs/core/api/requests';
 import { reject } from '@oddjobs/core/fields/problems';
 import { formatRupees } from '@oddjobs/core/money';
 import { windowProblem } from '@oddjobs/core/time';
-import { randomUUID } from 'expo-crypto';
 import type { UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
 import { typedPrice } from '../offers/terms';
@@ -71,11 +70,11 @@ export type Draft = z.input<ReturnType<typeof draftForm>>;
 type ReadyDraft = z.output<ReturnType<typeof draftForm>>;
 export type DraftForm = UseFormReturn<Draft, unknown, ReadyDraft>;
 
-export const draftPhoto = (uri: string): DraftPhoto => ({ key: randomUUID(), uri });
+export const draftPhoto = (uri: string): DraftPhoto => ({ key: crypto.randomUUID(), uri });
 
 /** Blank, or filled in from a job to book again. */
 export const newDraft = (past?: Job): Draft => ({
-  key: randomUUID(),
+  key: crypto.randomUUID(),
   album: null,
   title: past?.title ?? '',
   description: past?.description ?? '',

@@ -8,7 +8,6 @@ import { useApi } from '../../api/connection';
 import { codeOf } from '../../api/failure';
 import { useDevice } from '../../device/device';
 import { showToast } from '../../ui/toast';
-import { resizePhoto } from '../photos/resize';
 import { draftPhoto, withoutUploads, type DraftForm, type DraftPhoto } from './draft';
 
 /** Edits a draft's photos, starting with copies of `pastUrls`. */
@@ -61,7 +60,7 @@ export function useDraftPhotos(form: DraftForm, pastUrls: string[]) {
     // One that can't be fetched is left out, and the customer can take another.
     for (const url of pastUrls)
       await Image.loadAsync(photoSource(url))
-        .then(resizePhoto)
+        .then(device.picker.resize)
         .then(add, () => undefined);
   });
 

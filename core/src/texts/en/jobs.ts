@@ -144,6 +144,8 @@ export const jobs = {
   arrival: {
     away: 'You are about {{km}} km from the pin. If the pin is wrong, ask {{name}} to correct it',
     denied: "Allow location for Odd Jobs in your phone's settings, so that we can see you have arrived",
+    approximate:
+      "Allow precise location for Odd Jobs in your phone's settings, so that we can see you have arrived",
     timeout: 'Finding your location took too long. Step into the open and try again',
     unavailable: "We couldn't find your location. Turn location on and try again",
   },

@@ -15,6 +15,8 @@ export const places = {
   areaOnly: 'The exact address shows only while the job is booked',
   position: {
     denied: "Odd Jobs isn't allowed to use your location. Type the address instead.",
+    approximate:
+      "Odd Jobs may see only your approximate location. Allow precise location in your phone's settings, or type the address.",
     unavailable: "Your phone couldn't find where you are. Turn location on, or type the address.",
     timeout: 'Finding your location took too long. Try again near a window, or type the address.',
     outsideIndia: 'You seem to be outside India. Type an address in India instead.',

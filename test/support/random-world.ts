@@ -1,16 +1,17 @@
 import { chunk, range } from 'es-toolkit';
-import fc from 'fast-check';
+import { createDice } from './dice';
 
 export const categories = ['yard', 'moving', 'repairs'];
 
-/** Seeded and evenly spread, where fast-check by itself favours the extremes. */
-export function createDice(seed) {
-  const rolls = fc.sample(fc.noBias(fc.nat(2 ** 30 - 1)), { seed, numRuns: 100_000 });
-  const between = (min, max) => min + (rolls.pop() / 2 ** 30) * (max - min);
-  const hex = () => rolls.pop().toString(16).padStart(8, '0');
+export function createWorldDice(seed) {
+  const { between, pick, whole } = createDice(seed);
+  const hex = () =>
+    whole(0, 2 ** 32 - 1)
+      .toString(16)
+      .padStart(8, '0');
   return {
     between,
-    pick: (choices) => choices[Math.floor(between(0, choices.length))],
+    pick,
     id: () => `${hex()}-0000-4000-8000-0000${hex()}`,
     /** A town: crowded in the middle, and thinning out to about 80 km. */
     around({ lat, lng }) {

@@ -5,14 +5,14 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { post } from '../../../dev/server/people/errands';
 import { rankPlainly } from '../../support/plain-matching';
-import { categories, createDice, randomHelpers, storeHelpers } from '../../support/random-world';
+import { categories, createWorldDice, randomHelpers, storeHelpers } from '../../support/random-world';
 import { newCustomer, yardJob } from '../../support/scenes';
 import { serverForFile } from '../../support/server-for-file';
 
 const server = await serverForFile();
 
 async function createTown(name, seed, centre, size) {
-  const dice = createDice(seed);
+  const dice = createWorldDice(seed);
   const customers = await Promise.all(range(4).map(() => newCustomer(server)));
   const helpers = randomHelpers(
     dice,

@@ -2,6 +2,8 @@ import type { BankDetails } from '@oddjobs/core/fields/bank';
 import type { Cipher } from '../platform/cipher';
 import type { InTransaction } from '../platform/transaction';
 
+export const UPI_LIMIT_PAISE = 1_00_000_00;
+
 /** A transaction that can also seal bank details. */
 export type Books = InTransaction & { cipher: Cipher };
 

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { Database } from '../platform/database/database';
 import type { LedgerAccount, LedgerKind } from '../platform/database/tables';
 import type { InTransaction } from '../platform/transaction';
@@ -49,3 +49,7 @@ export const openBalances = (db: Database, account: LedgerAccount) =>
     .selectFrom('ledgerBalances')
     .where('account', '=', sql.lit(account))
     .where('balancePaise', '>', sql.lit(0));
+
+/** Selects what a helper is owed and is in no batch yet, if there is any. */
+export const owedTo = (db: Database, helperId: string | Expression<string>) =>
+  openBalances(db, 'owed').select('balancePaise').where('ownerId', '=', helperId);

@@ -3,7 +3,7 @@ import type { Clock } from '../platform/clock';
 import type { Database } from '../platform/database/database';
 import type { Books, NewPayoutAccount } from './bank-details';
 import type { NewOrder, Order } from './orders';
-import type { PayoutOutcome } from './payouts';
+import type { OnlineRefund, PayoutOutcome } from './payouts';
 import type { Razorpay } from './razorpay';
 import type { Receipt } from './receipts';
 
@@ -19,13 +19,6 @@ export interface TransferAccount {
   upiId: string;
   accountNumber: string;
   ifsc: string;
-}
-
-export interface OnlineRefund {
-  id: string;
-  /** The provider's name for the payment that goes back. */
-  paymentReference: string;
-  amountPaise: number;
 }
 
 export interface Surroundings {

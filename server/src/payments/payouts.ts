@@ -8,6 +8,13 @@ export type Payout = Selectable<Payouts>;
 export type PayoutOutcome =
   { state: 'Paid'; reference: string; note?: string } | { state: 'Failed'; note: string };
 
+export interface OnlineRefund {
+  id: string;
+  /** The provider's name for the payment that goes back. */
+  paymentReference: string;
+  amountPaise: number;
+}
+
 function posting(kind: 'payout' | 'paid' | 'failed' | 'bounced', payout: Payout) {
   const { id, receiptId, userId, requestId, amountPaise } = payout;
   const due = { account: receiptId ? 'refundable' : 'owed', ownerId: receiptId ?? userId } as const;
@@ -22,7 +29,7 @@ function posting(kind: 'payout' | 'paid' | 'failed' | 'bounced', payout: Payout)
   return { kind, subjectId: id, requestId, from, to: [{ ...to, amountPaise }] };
 }
 
-/** Takes whole balances, which the caller has locked, out of what is due. */
+/** Takes money out of what is due. The caller has locked each balance. */
 export async function startPayouts(tx: InTransaction, due: Omit<Insertable<Payouts>, 'createdAt'>[]) {
   const payouts = await tx.db
     .insertInto('payouts')
@@ -31,17 +38,6 @@ export async function startPayouts(tx: InTransaction, due: Omit<Insertable<Payou
     .execute();
   await post(tx, ...payouts.map((payout) => posting('payout', payout)));
 }
-
-/** Notes which jobs and tips a batch pays for. The lock on a helper's balance keeps later ones out. */
-export const assignOrders = ({ db }: InTransaction, batchId: string) =>
-  db
-    .updateTable('orders')
-    .from('payouts')
-    .set((eb) => ({ payoutId: eb.ref('payouts.id') }))
-    .where((eb) => eb.and({ batchId, 'payouts.kind': 'earnings', status: 'Released' }))
-    .whereRef('helperId', '=', 'userId')
-    .where('payoutId', 'is', null)
-    .execute();
 
 function noteFailure({ db }: InTransaction, { id, userId, receiptId, note }: Payout) {
   if (receiptId)

@@ -1,6 +1,6 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import * as z from 'zod';
-import type { OnlineRefund } from './payment-gateway';
+import type { OnlineRefund } from './payouts';
 
 const linkFields = z.object({
   id: z.string(),

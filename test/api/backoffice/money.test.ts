@@ -1,13 +1,16 @@
 import { getEarnings } from '@oddjobs/core/api/money';
+import { createBookingOrder } from '@oddjobs/core/api/payments';
+import { deleteAccount } from '@oddjobs/core/api/personal-data';
 import { parse } from 'csv-parse/sync';
 import { expect, test } from 'vitest';
+import { offer } from '../../../dev/server/people/errands';
 import { balancesOf } from '../../support/books';
-import { DAY, notices, statusOf } from '../../support/checks';
+import { DAY, HOUR, keyed, notices, statusOf } from '../../support/checks';
 import { browse, newOperator } from '../../support/operator';
-import { jobAt } from '../../support/scenes';
+import { jobAt, PASSWORD } from '../../support/scenes';
 import { serverForFile } from '../../support/server-for-file';
 import { claim, freshReference, orderedJob } from '../money/money-scenes';
-import { jobPath, userPath } from './support';
+import { auditOf, jobPath, userPath } from './support';
 
 const server = await serverForFile();
 const operator = await newOperator(server);
@@ -66,7 +69,10 @@ test('a batch starts once, each row is marked once, and one that comes back is d
   const late = await operator.fill('/backoffice/payouts', 'startBatch');
   const batch = await startBatch();
   expect((await operator.open('/backoffice/payouts', { form: late })).outcome).toContain('Nothing is due');
+  expect((await operator.open('/backoffice')).link('₹1,000 in 2 rows')).toBe(batch);
   expect(await fileOf(batch)).toHaveLength(2);
+  expect(await auditOf(server, batch.slice(-36))).toMatchObject([{ action: 'downloadBatch' }]);
+  expect((await operator.open(batch)).text).toContain('Meera Nair downloaded it');
   expect((await browse(server.url).open(`${batch}/csv`)).path).toContain('/sign-in');
   expect((await operator.open(batch)).html).not.toContain(helpers[0].phone.slice(-10));
 
@@ -84,6 +90,7 @@ test('a batch starts once, each row is marked once, and one that comes back is d
 
   expect((await operator.act(batch, 'markPaid', { reference: freshReference() })).intents).toEqual([]);
   expect(await owed()).toEqual([0, 0]);
+  expect((await operator.open('/backoffice')).text).not.toContain('Batches to mark');
   await operator.act(batch + page.link('Came back?'), 'markBounced');
   expect((await owed()).sort()).toEqual([0, 500_00]);
   expect((await operator.open('/backoffice')).text).toContain('The books balance');
@@ -102,4 +109,60 @@ test('a refund that the provider never answers for comes to the operator after t
   const refund = (await later.open('/backoffice/overdue-refunds')).link('Asha Rao');
   await later.act(refund, 'markPaid', { reference: 'rfnd_FP8QHiV938haTz' });
   expect(await balancesOf(server, job.requestId)).toEqual({});
+});
+
+test('transfers queue by when their offers end, and one that is too late can pay a renewed offer', async () => {
+  const urgent = await orderedJob(server);
+  await server.passTime(47 * HOUR);
+  const fresh = await orderedJob(server);
+  await claim(fresh);
+  const { reference } = await claim(urgent);
+  const later = await newOperator(server);
+  const { document } = await later.open('/backoffice/transfers');
+  const links = document.querySelectorAll('td a').map((link) => link.getAttribute('href'));
+  expect(links).toEqual([urgent, fresh].map(orderPath));
+
+  await server.passTime(HOUR);
+  expect((await later.open(orderPath(urgent))).text).toContain('This can no longer be paid');
+  const { id: offerId } = await offer(urgent.helper, urgent.matchId, { amountPaise: 500_00 });
+  const { id: orderId } = await urgent.customer.call(createBookingOrder, {
+    params: { offerId },
+    body: keyed(),
+  });
+  await claim({ ...urgent, orderId }, reference);
+  expect((await later.act(orderPath({ orderId }), 'recordTransfer', statement)).text).toContain(
+    `₹550 as ${reference}`,
+  );
+  expect(await statusOf(urgent)).toBe('Booked');
+  expect(await notices(urgent.customer, 'transferRejected')).toEqual([]);
+  expect((await later.open('/backoffice/transfers')).link(reference)).toBeUndefined();
+});
+
+test('money that comes back after its account was erased waits for another account', async () => {
+  const job = await orderedJob(server);
+  let clerk = await newOperator(server);
+  const nextBatch = async () => (await clerk.act('/backoffice/payouts', 'startBatch')).link('Batch of');
+  await nextBatch();
+  await clerk.act(orderPath(job), 'recordTransfer', { ...statement, reference: freshReference() });
+  await clerk.act(jobPath(job), 'split', { share: '200' });
+  expect((await clerk.open(userPath(job.helper))).intents).not.toContain('redirectEarnings');
+  await job.helper.call(deleteAccount, { body: { password: PASSWORD } });
+  const batch = await nextBatch();
+  for (let rows = 0; rows < 2; rows++) await clerk.act(batch, 'markPaid', { reference: freshReference() });
+
+  await server.passTime(4 * DAY);
+  clerk = await newOperator(server);
+  for (let rows = 0; rows < 2; rows++)
+    await clerk.act(batch + (await clerk.open(batch)).link('Came back?'), 'markBounced');
+  const refund = (await clerk.open('/backoffice/refunds')).link('Asha Rao');
+  const helper = (await clerk.open('/backoffice/unpaid-helpers')).link('Deleted account');
+  expect((await clerk.open(refund)).intents).toEqual(['redirectRefund']);
+
+  const account = { holderName: 'R Kumar', upiId: 'ravi@okbank' };
+  const { helper: living } = await jobAt(server, 'Completed');
+  await expect(clerk.act(helper, 'redirectEarnings', { ...account, subjectId: living.id })).rejects.toThrow(
+    '409',
+  );
+  await clerk.act(helper, 'redirectEarnings', account);
+  expect((await clerk.open(`${await nextBatch()}/csv`)).html).toContain('"ravi@okbank","200.00"');
 });

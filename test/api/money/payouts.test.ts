@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { saveHelperPayout } from '@oddjobs/core/api/helpers';
 import { cancelJob } from '@oddjobs/core/api/jobs';
-import { getEarnings, getReceipt } from '@oddjobs/core/api/money';
+import { getEarnings, getReceipt, listJobEarnings } from '@oddjobs/core/api/money';
 import { deleteAccount } from '@oddjobs/core/api/personal-data';
 import { batchCsv } from '@oddjobs/server/features/money/batch-csv';
 import {
@@ -117,6 +117,7 @@ test("a transfer's refund goes to the account that paid, which the operator can 
 
   await operate(server, markFailed, row.id, 'No such account');
   expect(await stuckRefundOf(server, job)).toMatchObject({ refundFailure: 'No such account' });
+  expect(await batchRowOf(server, job.customer)).toBeUndefined();
   await operate(server, retryRefund, row.receiptId, { ...payer, accountNumber: '000123456789' });
   const retry = await batchRowOf(server, job.customer);
   expect(retry.destination).toBe('HDFC ••••6789');
@@ -128,6 +129,34 @@ test("a transfer's refund goes to the account that paid, which the operator can 
   expect(await noticesOf(job.customer, 'refundSent')).toMatchObject([
     { requestId: job.requestId, amountPaise: 330_00 },
   ]);
+});
+
+test('a UPI id is sent whole jobs up to ₹1,00,000 in a batch, and a bank account everything', async () => {
+  const { helper, customer, spot } = await jobAt(server, 'Completed', { offer: { amountPaise: 60_000_00 } });
+  const earn = (amountPaise) =>
+    jobAt(server, 'Completed', { helper, customer, spot, offer: { amountPaise } });
+  for (const amountPaise of [40_000_00, 100_00, 1_00_000_00, 1_00_000_00]) await earn(amountPaise);
+
+  const first = await batchRowOf(server, helper);
+  expect(first.amountPaise).toBe(1_00_000_00);
+  await operate(server, markPaid, first.id, 'N6');
+  const { items } = await helper.call(listJobEarnings, { query: {} });
+  expect(items.map(({ state }) => state)).toEqual(['owed', 'owed', 'owed', 'paid', 'paid']);
+
+  expect((await batchRowOf(server, helper)).amountPaise).toBe(100_00);
+  await changeAccount(helper, payer);
+  expect((await batchRowOf(server, helper)).amountPaise).toBe(2_00_000_00);
+});
+
+test('a refund of over ₹1,00,000 reaches a UPI id in two batches', async () => {
+  const job = await orderedJob(server, { offer: { amountPaise: 1_00_000_00 } });
+  await payByTransfer(server, job, 1_10_000_00);
+  await job.customer.call(cancelJob, job);
+  const { id, receiptId } = await batchRowOf(server, job.customer);
+  await operate(server, markFailed, id, 'The account is closed');
+  await operate(server, retryRefund, receiptId, { method: 'upi', holderName: 'Asha', upiId: 'asha@example' });
+  for (const amountPaise of [1_00_000_00, 10_000_00])
+    expect(await batchRowOf(server, job.customer)).toMatchObject({ amountPaise });
 });
 
 test('deleted users are still paid, and only then are their bank details erased', async () => {

@@ -8,6 +8,8 @@ import {
   startBatch,
 } from '@oddjobs/server/features/money/batches';
 import { readBooks } from '@oddjobs/server/features/money/books';
+import { sumDue } from '@oddjobs/server/features/money/due';
+import { retryRefund, stuckRefunds } from '@oddjobs/server/features/money/stuck-refunds';
 import { recordStatementLine } from '@oddjobs/server/features/money/transfers';
 import { sumBy } from 'es-toolkit';
 import fc from 'fast-check';
@@ -89,6 +91,11 @@ async function runBatch(rows) {
     for (const row of (await readBatch(server.context, batch.id)).rows) rows.push({ ...row, marks: [] });
 }
 
+async function retryRefunds() {
+  for (const { receiptId } of await stuckRefunds(server.context).execute())
+    await operate(server, retryRefund, receiptId);
+}
+
 const markers = { paid: markPaid, failed: markFailed, bounced: markBounced };
 
 async function mark(row, kind) {
@@ -165,8 +172,9 @@ test('random concurrent money agrees with the model, and all that is due can be 
     for (const steps of rounds) {
       await Promise.all([runRound(world, steps), checkLedger()]);
       await checkAgainstModel(world);
+      await retryRefunds();
     }
-    await runBatch(world.rows);
+    while ((await sumDue(server.context)).count > 0) await runBatch(world.rows);
     await Promise.all(world.rows.map((row) => mark(row, 'paid')));
     await Promise.all([checkAgainstModel(world), checkLedger()]);
     expect(await readBooks(server.context)).toMatchObject({

@@ -1,12 +1,10 @@
 import { writeCursor } from '@oddjobs/core/fields/page';
 import { formatRupees } from '@oddjobs/core/money';
-import { dateInIndia } from '@oddjobs/core/time';
-import type { FastifyInstance } from 'fastify';
-import type { Context } from '../../context';
-import { batchCsv } from '../../features/money/batch-csv';
 import { readBatch } from '../../features/money/batches';
-import { idIn, typedIn, type Page } from '../page';
+import { toPage } from '../../platform/database/page';
+import type { Page } from '../page';
 import { paths } from '../paths';
+import { listDeedsOn } from '../records/audit-page';
 import { Layout } from '../ui/layout';
 import { Pager, Table } from '../ui/table';
 import { countOf, formatMoment } from '../ui/words';
@@ -19,8 +17,8 @@ export const batchPage: Page = {
   async show(context, { id, query, paging: { cursor, limit } }) {
     const { rows, ...batch } = await readBatch(context, id);
     const onward = rows.filter((row) => row.id > (cursor?.id ?? ''));
-    const shown = onward.slice(0, limit);
-    const last = onward.length > limit ? shown.at(-1) : undefined;
+    const { items, nextCursor } = toPage(onward, limit);
+    const download = (await listDeedsOn(context.db, id)).at(-1);
     // Marking one row brings up the next.
     const unmarked = [...onward, ...rows].filter(({ state }) => state === 'Sending');
     const chosen =
@@ -46,28 +44,23 @@ export const batchPage: Page = {
         {unmarked.length > 0 && (
           <div class="notice">
             <p>The file holds the rows that are not marked yet. Give each row to the bank only once.</p>
+            {download && (
+              <p>
+                <strong>
+                  {download.operatorName} downloaded it on {formatMoment(download.createdAt)},
+                </strong>{' '}
+                so the bank may have these rows already.
+              </p>
+            )}
             <p class="choices">
               <a href={paths.batchFile(id)}>Download CSV for the bank</a>
               <a href={`${paths.batchFile(id)}?for=spreadsheet`}>Download for a spreadsheet</a>
             </p>
           </div>
         )}
-        <Table rows={shown} columns={{ ...payeeColumns, Outcome }} figures={['Amount']} />
-        <Pager nextCursor={last ? writeCursor(last) : null} />
+        <Table rows={items} columns={{ ...payeeColumns, Outcome }} figures={['Amount']} />
+        <Pager nextCursor={nextCursor} />
       </Layout>
     );
   },
 };
-
-export function serveBatchFile(http: FastifyInstance, context: Context) {
-  http.get(paths.batchFile(':id'), async (request, reply) => {
-    const { id, createdAt } = await readBatch(context, idIn(request));
-    const reader = typedIn(request.query).for === 'spreadsheet' ? 'spreadsheet' : 'bank';
-    const csv = await batchCsv(context, id, reader);
-    const name = `payouts-${dateInIndia(createdAt)}-${id.slice(0, 8)}-${reader}.csv`;
-    return reply
-      .type('text/csv; charset=utf-8')
-      .header('content-disposition', `attachment; filename="${name}"`)
-      .send(csv);
-  });
-}

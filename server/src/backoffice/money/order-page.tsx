@@ -1,4 +1,5 @@
 import { formatRupees } from '@oddjobs/core/money';
+import { whyUnpayable } from '../../features/jobs/receive-money';
 import { transferRemark } from '../../features/money/ways-to-pay';
 import { findOrder, type Order } from '../../payments/orders';
 import type { Database } from '../../platform/database/database';
@@ -65,8 +66,13 @@ const Decisions = ({ order, claim }: { order: Order; claim?: { id: string; refer
 export const orderPage: Page = {
   path: paths.order(':id'),
   actions: [recordTransfer, rejectTransfer],
-  async show({ db }, { id }) {
-    const [order, claims] = await Promise.all([findOrder(db, id), listClaims(db, id)]);
+  async show({ db, clock }, { id }) {
+    const [order, claims, receipts] = await Promise.all([
+      findOrder(db, id),
+      listClaims(db, id),
+      db.selectFrom('receipts').select(['reference', 'amountPaise']).where('orderId', '=', id).execute(),
+    ]);
+    const isUnpayable = await whyUnpayable({ db, now: clock.now() }, order);
     const job = await selectJobs(db).where('id', '=', order.requestId).executeTakeFirstOrThrow();
     const claim = claims.findLast(({ state }) => state === 'Checking');
     return (
@@ -79,16 +85,25 @@ export const orderPage: Page = {
         }
         aside={<Decisions order={order} claim={claim} />}
       >
+        {claim && isUnpayable && (
+          <p class="notice warn">
+            <strong>{order.receiptId ? 'This is already paid.' : 'This can no longer be paid.'}</strong> What
+            you record here goes back, so make sure that it has not been recorded under another reference.
+          </p>
+        )}
         {claim?.hasRival && (
           <p class="notice warn">
-            <strong>Another order names this reference too.</strong> Check the remark and the payer's name.
-            Recording this one rejects the other.
+            <strong>Another order names this reference too.</strong> Check the remark and the payer's name. It
+            can be recorded for only one.
           </p>
         )}
         <Facts
           of={{
             Amount: <span class="sum">{formatRupees(order.totalPaise)}</span>,
             'Remark to look for': transferRemark(id),
+            'Recorded so far': receipts
+              .map(({ reference, amountPaise }) => `${formatRupees(amountPaise)} as ${reference}`)
+              .join(', '),
             Customer: await showContact(db, order.customerId),
           }}
         />

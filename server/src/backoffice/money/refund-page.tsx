@@ -17,7 +17,7 @@ import { rowActions, RowDecisions } from './row-actions';
 async function sendAgain(tx: Tx, { subjectId, note }: Instruction, account?: BankDetails) {
   const { userId, requestId, amountPaise } = await retryRefund(tx, subjectId, account);
   await notify(tx, { userId, kind: 'refunded', requestId, amountPaise, note });
-  const way = account ? 'to another account' : 'the way it came';
+  const way = account ? 'to another account' : 'the same way again';
   return { summary: `Set a refund of ${formatRupees(amountPaise)} to go ${way}`, userId, requestId };
 }
 
@@ -33,12 +33,19 @@ const redirect: Action = {
   run: (tx, instruction) => sendAgain(tx, instruction, readAccount(instruction.typed)),
 };
 
-const Decisions = ({ id }: { id: string }) => (
+const Decisions = ({ receiptId, hasWayBack }: { receiptId: string; hasWayBack: boolean }) => (
   <>
-    <ActionForm action={retry} subjectId={id} told="The customer" effect="Sends it the way that it came." />
+    {hasWayBack && (
+      <ActionForm
+        action={retry}
+        subjectId={receiptId}
+        told="The customer"
+        effect="Sends it the same way as last time."
+      />
+    )}
     <ActionForm
       action={redirect}
-      subjectId={id}
+      subjectId={receiptId}
       told="The customer"
       effect="Puts it in the next batch. Ring the customer on the number shown here to get the account."
     >
@@ -75,7 +82,7 @@ export const refundPage: Page = {
             'This needs nothing from you now.'
           )
         }
-        aside={overdue ? <RowDecisions {...overdue} destination={null} /> : stuck && <Decisions id={id} />}
+        aside={overdue ? <RowDecisions {...overdue} destination={null} /> : stuck && <Decisions {...stuck} />}
       >
         <Facts
           of={{

@@ -1,6 +1,7 @@
 import { typedCode } from '@oddjobs/core/fields/text';
 import { formatRupees } from '@oddjobs/core/money';
 import { markBounced, markFailed, markPaid, type readBatch } from '../../features/money/batches';
+import type { Payout } from '../../payments/payouts';
 import type { Action } from '../action';
 import { fieldRefusal } from '../refusal';
 import { ActionForm, Field } from '../ui/form';
@@ -8,10 +9,7 @@ import { userName } from '../ui/words';
 
 export type Row = Awaited<ReturnType<typeof readBatch>>['rows'][number];
 
-const marked = (
-  outcome: string,
-  { userId, requestId, amountPaise }: Awaited<ReturnType<typeof markPaid>>,
-) => ({
+const marked = (outcome: string, { userId, requestId, amountPaise }: Payout) => ({
   summary: `Marked ${formatRupees(amountPaise)} as ${outcome}`,
   userId,
   requestId,
@@ -67,7 +65,7 @@ export function RowDecisions({
         <ActionForm
           {...form}
           action={bounced}
-          effect="Only once the money is back on the statement, since it will be sent again."
+          effect="Only once the money is back on the statement, since it becomes due again."
         />
       ) : (
         <>
@@ -82,7 +80,7 @@ export function RowDecisions({
           <ActionForm
             {...form}
             action={failed}
-            effect="Only once the bank has refused it, since it will be sent again."
+            effect="Only once the bank has refused it, since it becomes due again."
           />
         </>
       )}

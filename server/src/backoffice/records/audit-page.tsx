@@ -17,6 +17,9 @@ export const selectAudit = (db: Database) =>
     .selectAll('auditLog')
     .select(['operators.name as operatorName', 'title', 'users.name']);
 
+export const listDeedsOn = (db: Database, subjectId: string) =>
+  selectAudit(db).where('subjectId', '=', subjectId).orderBy('auditLog.createdAt').execute();
+
 const wholeLog = pagedQuery(selectAudit);
 
 export const AuditTable = ({ entries }: { entries: InferResult<ReturnType<typeof selectAudit>> }) => (

@@ -3,7 +3,7 @@ import type { Tx } from '../../context';
 import { notify } from '../../features/notifications/notify';
 import type { Database } from '../../platform/database/database';
 import type { Action } from '../action';
-import { selectAudit } from '../records/audit-page';
+import { listDeedsOn } from '../records/audit-page';
 import { Refusal } from '../refusal';
 import { takeDowns } from './take-down';
 
@@ -19,10 +19,7 @@ async function lockOpenReport({ db }: Tx, id: string) {
 }
 
 export async function readHandling(db: Database, reportId: string) {
-  const deeds = await selectAudit(db)
-    .where('subjectId', '=', reportId)
-    .orderBy('auditLog.createdAt')
-    .execute();
+  const deeds = await listDeedsOn(db, reportId);
   return { deeds, isTakenDown: deeds.some(({ action }) => action === takeDown.name) };
 }
 

@@ -1,13 +1,13 @@
 import { refuse } from '@oddjobs/core/errors';
 import type { Selectable } from 'kysely';
 import type { Tx } from '../../context';
+import { lockAnyUser } from '../../features/accounts/users';
 import { advance } from '../../features/jobs/advance';
 import { signalChange } from '../../features/notifications/notify';
 import { discardPhotos } from '../../features/photos/uploads';
 import { lockRequest } from '../../features/requests/request';
 import { recalculateRating } from '../../features/reviews/rating';
 import type { ReportKind, Reports } from '../../platform/database/tables';
-import { lockAccount } from '../users/actions';
 
 interface TakeDown {
   effect: string;
@@ -18,7 +18,7 @@ export const takeDowns: Record<ReportKind, TakeDown> = {
   person: {
     effect: 'Removes the photo and bio that they have now. To stop them using the app, suspend them.',
     async remove(tx, { subjectId }) {
-      const { photoUrl } = await lockAccount(tx, subjectId);
+      const { photoUrl } = await lockAnyUser(tx, subjectId);
       await tx.db.updateTable('users').set({ photoUrl: null }).where('id', '=', subjectId).execute();
       await tx.db.updateTable('helperProfiles').set({ bio: '' }).where('userId', '=', subjectId).execute();
       if (photoUrl) await discardPhotos(tx, { url: photoUrl });

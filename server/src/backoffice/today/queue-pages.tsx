@@ -5,7 +5,7 @@ import { formatMoment } from '../ui/words';
 import type { Item } from './queue';
 import { queues } from './queues';
 
-export const QueueTable = ({ items }: { items: Item[] }) => (
+export const QueueTable = ({ items, timeHeading = 'Since' }: { items: Item[]; timeHeading?: string }) => (
   <div class="queue">
     <Table
       rows={items}
@@ -13,20 +13,20 @@ export const QueueTable = ({ items }: { items: Item[] }) => (
       columns={{
         About: ({ href, name }) => <a href={href}>{name}</a>,
         Details: ({ detail }) => <span class="clamped">{detail}</span>,
-        Since: ({ since }) => formatMoment(since),
+        [timeHeading]: ({ time }) => formatMoment(time),
       }}
-      figures={['Since']}
+      figures={[timeHeading]}
     />
   </div>
 );
 
-export const queuePages = queues.map(({ path, title, advice, list }): Page => ({
+export const queuePages = queues.map(({ path, title, advice, timeHeading, list }): Page => ({
   path,
   async show(context, { paging }) {
     const { items, nextCursor } = await list(context, paging);
     return (
       <Layout title={title} lead={advice}>
-        <QueueTable items={items} />
+        <QueueTable items={items} timeHeading={timeHeading} />
         <Pager nextCursor={nextCursor} />
       </Layout>
     );

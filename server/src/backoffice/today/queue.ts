@@ -1,19 +1,22 @@
-import { writeCursor, type Cursor, type PageQuery } from '@oddjobs/core/fields/page';
+import type { Cursor, PageQuery } from '@oddjobs/core/fields/page';
 import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
+import { toPage } from '../../platform/database/page';
 
 export interface Item {
   href: string;
   name: string;
   detail: string;
-  since: Date;
+  time: Date;
 }
 
-/** Things that wait for a person, the longest waiting first. */
+/** Things that wait for a person, the earliest time first. */
 export interface Queue {
   path: string;
   title: string;
   advice: string;
+  /** What an item's time is, if not when it began to wait. */
+  timeHeading?: string;
   /** Today leaves it out while it is empty. */
   isRare?: boolean;
   count: (context: Context) => Promise<number>;
@@ -28,8 +31,9 @@ export function queue<
 >(source: {
   /** Without the joins of `detailed`, so that counting a long queue stays cheap. */
   waiting: (context: Context) => Waiting;
+  /** Selects the item's time as `createdAt`, which is what a cursor holds. */
   detailed: (waiting: Waiting) => SelectQueryBuilder<Tables, From, Row>;
-  describe: (row: Row) => Omit<Item, 'since'>;
+  describe: (row: Row) => Omit<Item, 'time'>;
 }): Pick<Queue, 'count' | 'list'> {
   return {
     async count(context) {
@@ -50,11 +54,8 @@ export function queue<
         .limit(limit + 1)
         .$castTo<Row>()
         .execute();
-      const last = rows.length > limit ? rows[limit - 1] : undefined;
-      return {
-        items: rows.slice(0, limit).map((row) => ({ ...source.describe(row), since: row.createdAt })),
-        nextCursor: last ? writeCursor(last) : null,
-      };
+      const { items, nextCursor } = toPage(rows, limit);
+      return { items: items.map((row) => ({ ...source.describe(row), time: row.createdAt })), nextCursor };
     },
   };
 }

@@ -1,15 +1,9 @@
 import { formatRupees } from '@oddjobs/core/money';
 import { statuses } from '@oddjobs/core/texts/en/statuses';
-import { overdueRefunds, stuckRefunds } from '../../features/money/stuck-refunds';
 import { paths } from '../paths';
 import { jobTitle, reportReasons, userName } from '../ui/words';
+import { moneyHeldUp, transfersToConfirm } from './money-queues';
 import { queue, type Queue } from './queue';
-
-const describeRefund = (refund: { receiptId: string; name: string; amountPaise: number }) => ({
-  href: paths.refund(refund.receiptId),
-  name: userName(refund.name),
-  detail: `${formatRupees(refund.amountPaise)} is due back`,
-});
 
 export const queues: Queue[] = [
   {
@@ -29,25 +23,7 @@ export const queues: Queue[] = [
       }),
     }),
   },
-  {
-    path: paths.queue('transfers'),
-    title: 'Transfers to confirm',
-    advice: 'Find each on the bank statement. Its job is not booked until you do.',
-    ...queue({
-      waiting: ({ db }) =>
-        db.selectFrom('transferClaims').select('transferClaims.id').where('state', '=', 'Checking'),
-      detailed: (waiting) =>
-        waiting
-          .innerJoin('orders', 'orders.id', 'orderId')
-          .innerJoin('users', 'users.id', 'customerId')
-          .select(['orderId', 'reference', 'totalPaise', 'name', 'transferClaims.createdAt']),
-      describe: ({ orderId, reference, totalPaise, name }) => ({
-        href: paths.order(orderId),
-        name: reference,
-        detail: `${formatRupees(totalPaise)} from ${userName(name)}`,
-      }),
-    }),
-  },
+  transfersToConfirm,
   {
     path: paths.queue('stuck-jobs'),
     title: 'Stuck jobs',
@@ -83,33 +59,5 @@ export const queues: Queue[] = [
       }),
     }),
   },
-  {
-    path: paths.queue('refunds'),
-    title: 'Stuck refunds',
-    advice: 'These could not go back the way that they came.',
-    isRare: true,
-    ...queue({
-      waiting: stuckRefunds,
-      detailed: (waiting) =>
-        waiting
-          .innerJoin('users', 'users.id', 'customerId')
-          .select(['receipts.id', 'name', 'receivedAt as createdAt']),
-      describe: (refund) => describeRefund(refund),
-    }),
-  },
-  {
-    path: paths.queue('overdue-refunds'),
-    title: 'Overdue refunds',
-    advice: 'Razorpay has neither sent nor failed these. Look each up there, and mark how it ended.',
-    isRare: true,
-    ...queue({
-      waiting: overdueRefunds,
-      detailed: (waiting) =>
-        waiting
-          .innerJoin('users', 'users.id', 'userId')
-          .select(['payouts.id', 'receiptId', 'name', 'amountPaise', 'payouts.createdAt'])
-          .$narrowType<{ receiptId: string }>(),
-      describe: (refund) => describeRefund(refund),
-    }),
-  },
+  ...moneyHeldUp,
 ];

@@ -80,10 +80,10 @@ export const todayPage: Page = {
           <Tile path={paths.payouts} title="Payouts due" count={due.count} />
         </nav>
         {glances.map(
-          ({ path, title, count, items, nextCursor }) =>
+          ({ path, title, timeHeading, count, items, nextCursor }) =>
             items.length > 0 && (
               <Section title={title} more={nextCursor && <a href={path}>See all {formatCount(count)}</a>}>
-                <QueueTable items={items} />
+                <QueueTable items={items} timeHeading={timeHeading} />
               </Section>
             ),
         )}

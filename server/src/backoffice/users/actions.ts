@@ -1,8 +1,8 @@
-import { refuse } from '@oddjobs/core/errors';
 import { email } from '@oddjobs/core/fields/person';
 import { wordNotification } from '@oddjobs/core/texts/word-notification';
 import type { Selectable } from 'kysely';
 import type { Tx } from '../../context';
+import { lockAnyUser } from '../../features/accounts/users';
 import { notify } from '../../features/notifications/notify';
 import { eraseAccount } from '../../features/personal-data/deletion';
 import { withdrawUser } from '../../features/safety/withdraw-user';
@@ -12,19 +12,8 @@ import { textsIn } from '../../platform/texts';
 import type { Action } from '../action';
 import { fieldRefusal, Refusal } from '../refusal';
 
-/** The lock that a user's own writes take, but one that a suspension does not refuse. */
-export async function lockAccount({ db }: Tx, userId: string) {
-  const user = await db
-    .selectFrom('users')
-    .selectAll()
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-  return user ?? refuse('notFound');
-}
-
 async function lockLivingAccount(tx: Tx, userId: string) {
-  const user = await lockAccount(tx, userId);
+  const user = await lockAnyUser(tx, userId);
   if (user.deletedAt) throw new Refusal('This account has been deleted');
   return user;
 }

@@ -1,9 +1,10 @@
 import { formatRupees } from '@oddjobs/core/money';
 import { categories } from '@oddjobs/core/texts/en/categories';
 import { findUser } from '../../features/accounts/users';
-import { openBalances } from '../../payments/ledger';
+import { owedTo } from '../../payments/ledger';
 import type { Database } from '../../platform/database/database';
 import { jobsOfUser, JobTable } from '../jobs/jobs-page';
+import { redirectEarnings, RedirectEarningsForm } from '../money/redirect-earnings';
 import type { Page } from '../page';
 import { paths } from '../paths';
 import { ActionForm, Field } from '../ui/form';
@@ -20,10 +21,7 @@ const findHelper = (db: Database, userId: string) =>
     .selectFrom('helperProfiles')
     .leftJoin('payoutAccounts', 'payoutAccounts.id', 'payoutAccountId')
     .selectAll('helperProfiles')
-    .select([
-      'masked',
-      openBalances(db, 'owed').select('balancePaise').where('ownerId', '=', userId).as('owedPaise'),
-    ])
+    .select(['masked', owedTo(db, userId).as('owedPaise')])
     .where('helperProfiles.userId', '=', userId)
     .executeTakeFirst();
 
@@ -88,13 +86,22 @@ function Decisions({ id, isSuspended, helper }: { id: string; isSuspended: boole
 
 export const userPage: Page = {
   path: paths.user(':id'),
-  actions: [suspend, reinstate, giveBadge, removeBadge, deleteAccount],
+  actions: [suspend, reinstate, giveBadge, removeBadge, deleteAccount, redirectEarnings],
   async show({ db }, { id, paging }) {
     const [user, helper, jobs] = await Promise.all([
       findUser(db, id),
       findHelper(db, id),
       jobsOfUser(db, { userId: id }, paging),
     ]);
+    const redirect = Boolean(helper?.owedPaise) && (user.deletedAt ?? user.suspendedAt) && (
+      <RedirectEarningsForm userId={id} />
+    );
+    const decisions = (
+      <>
+        <Decisions id={id} isSuspended={Boolean(user.suspendedAt)} helper={helper} />
+        {redirect}
+      </>
+    );
     return (
       <Layout
         title={userName(user.name)}
@@ -104,9 +111,7 @@ export const userPage: Page = {
             {formatDay(user.createdAt)}
           </>
         }
-        aside={
-          !user.deletedAt && <Decisions id={id} isSuspended={Boolean(user.suspendedAt)} helper={helper} />
-        }
+        aside={user.deletedAt ? redirect : decisions}
       >
         <div class="portrait">
           <Photos urls={[user.photoUrl]} />

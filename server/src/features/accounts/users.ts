@@ -20,17 +20,20 @@ export const findUserByEmail = (db: Database, email: string) =>
     .where('deletedAt', 'is', null)
     .executeTakeFirst();
 
-/**
- * Makes a user's own writes take turns, so that none slips in behind their deletion or suspension.
- * Take it before any request's lock.
- */
-export async function lockUser({ db }: Tx, userId: string) {
+/** Locks a user whatever their standing. Take it before any request's lock. */
+export async function lockAnyUser({ db }: Tx, userId: string) {
   const user = await db
     .selectFrom('users')
     .selectAll()
     .where('id', '=', userId)
     .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
+    .executeTakeFirst();
+  return user ?? refuse('notFound');
+}
+
+/** Makes a user's own writes take turns, so that none slips in behind their deletion or suspension. */
+export async function lockUser(tx: Tx, userId: string) {
+  const user = await lockAnyUser(tx, userId);
   if (user.deletedAt) refuse('signInRequired');
   return user.suspendedAt ? refuse('accountSuspended') : user;
 }

@@ -14,7 +14,7 @@ import { scheduleFor, tellPair } from './booking';
 type Purpose = Pick<Order, 'requestId' | 'offerId' | 'helperId'>;
 
 /** Why money for this offer or tip is no longer wanted. An offer is Active only while its request is Open. */
-export async function whyUnpayable(tx: Tx, { requestId, offerId, helperId }: Purpose) {
+export async function whyUnpayable(tx: Pick<Tx, 'db' | 'now'>, { requestId, offerId, helperId }: Purpose) {
   if (offerId) return (await findOffer(tx, offerId)).state === 'Active' ? undefined : 'offerGone';
   if ((await findUser(tx.db, helperId)).deletedAt) return 'wrongState';
   const paidTip = await tx.db

@@ -1,16 +1,14 @@
 import { refuse } from '@oddjobs/core/errors';
 import type { PageQuery } from '@oddjobs/core/fields/page';
 import type { Context, Tx } from '../../context';
-import { assignOrders, bouncePayout, resolvePayout, startPayouts, type Payout } from '../../payments/payouts';
+import { bouncePayout, resolvePayout, type Payout } from '../../payments/payouts';
 import type { Database } from '../../platform/database/database';
 import { pagedQuery } from '../../platform/database/page';
-import { lockDue, withMaskedDestination } from './due';
+import { withMaskedDestination } from './due';
+import { fillBatch } from './fill-batch';
 import { overdueRefunds } from './stuck-refunds';
 import { total } from './sums';
 import { tellPayee } from './tell';
-
-/** What does not fit stays due for the next batch. */
-const MOST_ROWS = 1000;
 
 /** Fixes the amount and destination of what is due. Gives the key's batch, or nothing if nothing is due. */
 export async function startBatch(tx: Tx, key: string) {
@@ -21,18 +19,9 @@ export async function startBatch(tx: Tx, key: string) {
     .onConflict((conflict) => conflict.column('key').doNothing())
     .returning('id')
     .executeTakeFirst();
-  if (batch) await fillBatch(tx, batch.id);
+  if (batch && (await fillBatch(tx, batch.id)) === 0)
+    await db.deleteFrom('payoutBatches').where('id', '=', batch.id).execute();
   return selectBatches(db).where('key', '=', key).executeTakeFirst();
-}
-
-async function fillBatch(tx: Tx, batchId: string) {
-  const due = await lockDue(tx.db, MOST_ROWS);
-  if (due.length === 0) return tx.db.deleteFrom('payoutBatches').where('id', '=', batchId).execute();
-  await startPayouts(
-    tx,
-    due.map((payout) => ({ ...payout, batchId })),
-  );
-  return assignOrders(tx, batchId);
 }
 
 const selectBatches = (db: Database) =>
@@ -57,8 +46,19 @@ const batchPage = pagedQuery(selectBatches);
 
 export const listBatches = ({ db }: Pick<Context, 'db'>, page: PageQuery) => batchPage(db, {}, page);
 
+/** Batches with a row that has no outcome yet. */
+export const unmarkedBatches = ({ db }: Pick<Context, 'db'>) =>
+  selectBatches(db).where(
+    'id',
+    'in',
+    db.selectFrom('payouts').select('batchId').where('state', '=', 'Sending'),
+  );
+
+export const findBatch = async (db: Database, batchId: string) =>
+  (await selectBatches(db).where('id', '=', batchId).executeTakeFirst()) ?? refuse('notFound');
+
 export async function readBatch({ db, cipher }: Pick<Context, 'db' | 'cipher'>, batchId: string) {
-  const batch = (await selectBatches(db).where('id', '=', batchId).executeTakeFirst()) ?? refuse('notFound');
+  const batch = await findBatch(db, batchId);
   const rows = await db
     .selectFrom('payouts')
     .innerJoin('users', 'users.id', 'userId')
@@ -81,7 +81,7 @@ async function markRow(tx: Tx, payoutId: string, change: () => Promise<Payout | 
   if (!markable) refuse('notFound');
   const payout = (await change()) ?? refuse('wrongState');
   await tellPayee(tx, payout);
-  return { userId: payout.userId, requestId: payout.requestId, amountPaise: payout.amountPaise };
+  return payout;
 }
 
 export const markPaid = (tx: Tx, payoutId: string, reference: string, note?: string) =>

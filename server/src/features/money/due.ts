@@ -7,7 +7,7 @@ import type { Database } from '../../platform/database/database';
 import type { PayoutKind } from '../../platform/database/tables';
 import { total } from './sums';
 
-interface Due {
+export interface Due {
   kind: PayoutKind;
   userId: string;
   receiptId: string | null;
@@ -46,7 +46,10 @@ export const dueRefunds = (db: Database) =>
       'payerEncrypted as destinationEncrypted',
     ]);
 
-const dueByTransfer = (db: Database) => dueRefunds(db).where('payerEncrypted', 'is not', null);
+/** One whose last try failed waits for a person, since the same way would fail again. */
+export const sendableRefunds = (db: Database) => dueRefunds(db).where('refundFailure', 'is', null);
+
+const dueByTransfer = (db: Database) => sendableRefunds(db).where('payerEncrypted', 'is not', null);
 
 /** Up to `limit` of the sums that the bank should send, refunds first, with their balances locked. */
 export async function lockDue(db: Database, limit: number): Promise<Due[]> {

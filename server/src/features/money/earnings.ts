@@ -2,7 +2,7 @@ import { refuse } from '@oddjobs/core/errors';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context';
-import { openBalances } from '../../payments/ledger';
+import { owedTo } from '../../payments/ledger';
 import { pagedQuery } from '../../platform/database/page';
 import { prepared, type Slots } from '../../platform/database/prepared';
 import { total } from './sums';
@@ -34,7 +34,6 @@ const selectEarnings = prepared((db, $: Slots<{ helperId: string; now: Date }>) 
     ])
     .orderBy('monday');
 
-  const unsent = openBalances(db, 'owed').select('balancePaise').where('ownerId', '=', $.helperId);
   return db
     .selectFrom('payouts')
     .select((eb) => {
@@ -42,7 +41,7 @@ const selectEarnings = prepared((db, $: Slots<{ helperId: string; now: Date }>) 
         total(eb.ref('amountPaise'), eb('state', '=', sql.lit(state)));
       return [
         orders('Held', 'amountPaise').$asScalar().as('heldPaise'),
-        sql<number>`coalesce(${unsent}, 0) + ${payouts('Sending')}`.as('owedPaise'),
+        sql<number>`coalesce(${owedTo(db, $.helperId)}, 0) + ${payouts('Sending')}`.as('owedPaise'),
         payouts('Paid').as('paidPaise'),
         jsonArrayFrom(weeks).as('weeks'),
       ];

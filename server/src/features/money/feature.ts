@@ -1,12 +1,12 @@
 import * as api from '@oddjobs/core/api/money';
 import type { Feature } from '../../context';
+import { claimTransfer, findOpenTransfer } from './claims';
+import { readReceipt } from './customer-receipt';
 import { listJobEarnings, readEarnings } from './earnings';
 import { bankDetailErasures } from './erasure';
 import { sendOnlineRefunds } from './online-refunds';
-import { findOpenTransfer } from './open-transfer';
 import { followPaymentLinks } from './payment-links';
-import { readReceipt } from './receipt';
-import { claimTransfer, readWaysToPay } from './ways-to-pay';
+import { readWaysToPay } from './ways-to-pay';
 import { serveRazorpayWebhook } from './webhook';
 
 export const money: Feature = {

@@ -1,10 +1,15 @@
 import { addMinutes } from 'date-fns';
 import type { Context, Sweep } from '../../context';
-import type { OnlineRefund } from '../../payments/payment-gateway';
-import { bouncePayout, resolvePayout, startPayouts, type PayoutOutcome } from '../../payments/payouts';
+import {
+  bouncePayout,
+  resolvePayout,
+  startPayouts,
+  type OnlineRefund,
+  type PayoutOutcome,
+} from '../../payments/payouts';
 import { transact } from '../../platform/transaction';
 import { askProviderAbout } from './ask-provider';
-import { dueRefunds } from './due';
+import { sendableRefunds } from './due';
 import { tellPayee } from './tell';
 
 const MOST_IN_A_SWEEP = 200;
@@ -13,10 +18,9 @@ const MINUTES_BETWEEN_ASKS = 15;
 /** Commits before the provider hears of a refund, so that each has one id through any number of tries. */
 const startRefunds = (context: Context) =>
   transact(context, async (tx) => {
-    const due = await dueRefunds(tx.db)
+    const due = await sendableRefunds(tx.db)
       .where('source', '<>', 'transfer')
       .where('payerEncrypted', 'is', null)
-      .where('refundFailure', 'is', null)
       .limit(MOST_IN_A_SWEEP)
       .forUpdate(['ledgerBalances', 'receipts'])
       .skipLocked()

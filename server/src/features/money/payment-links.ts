@@ -22,16 +22,15 @@ export const receiveByLink = (context: Context, linkId: string, receipt: Receipt
   });
 
 async function followLink(context: Context, razorpay: Razorpay, record: LinkRecord) {
+  const { db, clock } = context;
   const link = await findLink(razorpay, record);
   if (link?.receipt) return receiveByLink(context, record.id, link.receipt);
-  // A link that Razorpay does not know of may be in the making.
-  if (link ? link.isDead : linkExpiry(record.askedAt) <= context.clock.now())
-    return closeLink(context, record.id);
 
-  const isUnwanted = await transact(context, async (tx) =>
-    whyUnpayable(tx, await findOrder(tx.db, record.orderId)),
-  );
-  if (!link || !isUnwanted) return undefined;
+  const now = clock.now();
+  // A link that Razorpay does not know of may be in the making.
+  if (link ? link.isDead : linkExpiry(record.askedAt) <= now) return closeLink(context, record.id);
+
+  if (!link || !(await whyUnpayable({ db, now }, await findOrder(db, record.orderId)))) return undefined;
   // If it was paid just now this is refused, and the next sweep finds the money.
   await razorpay.cancelLink(link.id);
   return closeLink(context, record.id);

@@ -9,11 +9,13 @@ import { dueRefunds } from './due';
 const DAYS_FOR_A_REFUND = 10;
 
 /** Due refunds whose last try failed, or that have neither an account nor a provider to go back to. */
-export const stuckRefunds = ({ db, gateway }: Pick<Context, 'db' | 'gateway'>) =>
-  dueRefunds(db).where((eb) => {
-    const hasNoProvider = gateway.sendRefund ? eb('source', '=', 'transfer') : eb.lit(true);
-    return eb('refundFailure', 'is not', null).or(eb('payerEncrypted', 'is', null).and(hasNoProvider));
-  });
+export function stuckRefunds({ db, gateway }: Pick<Context, 'db' | 'gateway'>) {
+  const hasProvider = sql.lit(gateway.sendRefund !== undefined);
+  const hasWayBack = sql<boolean>`(payer_encrypted is not null or (${hasProvider} and source <> 'transfer'))`;
+  return dueRefunds(db)
+    .select(hasWayBack.as('hasWayBack'))
+    .where((eb) => eb('refundFailure', 'is not', null).or(eb.not(hasWayBack)));
+}
 
 /** Refunds that the provider has neither sent nor failed in good time. A person must look them up there. */
 export const overdueRefunds = ({ db, clock }: Pick<Context, 'db' | 'clock'>) =>
@@ -29,11 +31,11 @@ export async function retryRefund(tx: Tx, receiptId: string, account?: BankDetai
     .where('receipts.id', '=', receiptId)
     .forUpdate('ledgerBalances')
     .executeTakeFirst();
-  if (!refund) refuse('wrongState');
+  if (!refund || !(account ?? refund.hasWayBack)) refuse('wrongState');
   await tx.db
     .updateTable('receipts')
     .set({ refundFailure: null, payerEncrypted: account && sealBankDetails(tx.cipher, account) })
     .where('id', '=', receiptId)
     .execute();
-  return { userId: refund.userId, requestId: refund.requestId, amountPaise: refund.amountPaise };
+  return refund;
 }

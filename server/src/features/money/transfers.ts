@@ -25,7 +25,7 @@ interface StatementLine {
   payer: BankDetails;
 }
 
-/** Enters a transfer as the bank statement has it, claimed or not, and rejects other orders' claims to it. */
+/** Enters a transfer as the bank statement has it, claimed or not, and rejects other jobs' claims to it. */
 export async function recordStatementLine(
   tx: Tx,
   orderId: string,
@@ -34,18 +34,25 @@ export async function recordStatementLine(
   // Locked in one order, so that two operators who record rival claims take turns.
   const claims = await tx.db
     .selectFrom('transferClaims')
-    .select(['id', 'orderId'])
+    .innerJoin('orders', 'orders.id', 'orderId')
+    .select(['transferClaims.id', 'requestId'])
     .where((eb) => eb.and({ reference, state: 'Checking' }))
-    .orderBy('id')
-    .forUpdate()
+    .orderBy('transferClaims.id')
+    .forUpdate('transferClaims')
     .execute();
   const outcome = await receiveMoney(tx, orderId, { source: 'transfer', reference, amountPaise, payer });
   if (outcome === 'repeated') refuseField('reference', 'transferReferenceUsed');
 
-  for (const { id, orderId: claimant } of claims) {
-    if (claimant !== orderId) await rejectClaim(tx, id);
-    else await tx.db.updateTable('transferClaims').set({ state: 'Recorded' }).where('id', '=', id).execute();
+  const { requestId } = await findOrder(tx.db, orderId);
+  for (const claim of claims) {
+    // Within one job it is the same customer, who gave the reference again when an offer was renewed.
+    if (claim.requestId !== requestId) await rejectClaim(tx, claim.id);
+    else
+      await tx.db
+        .updateTable('transferClaims')
+        .set({ state: 'Recorded' })
+        .where('id', '=', claim.id)
+        .execute();
   }
-  const { customerId, requestId } = await findOrder(tx.db, orderId);
-  return { outcome, reference, customerId, requestId };
+  return { outcome };
 }

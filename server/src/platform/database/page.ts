@@ -11,6 +11,12 @@ interface Bounds {
 
 const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
+/** `rows` runs past the limit if there is a next page. */
+export function toPage<Row extends Cursor>(rows: Row[], limit: number) {
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return { items: rows.slice(0, limit), nextCursor: last ? writeCursor(last) : null };
+}
+
 /** A prepared list, newest first. It seeks by key, so that a late page costs the same as the first. */
 export function pagedQuery<Values extends object, Tables, From extends keyof Tables, Row extends Cursor>(
   build: (db: Database, slots: Slots<Values>) => SelectQueryBuilder<Tables, From, Row>,
@@ -32,8 +38,6 @@ export function pagedQuery<Values extends object, Tables, From extends keyof Tab
       beforeId: cursor?.id ?? LAST_ID,
       rows: limit + 1,
     };
-    const rows = await run(db, { ...values, ...bounds });
-    const last = rows.length > limit ? rows[limit - 1] : undefined;
-    return { items: rows.slice(0, limit), nextCursor: last ? writeCursor(last) : null };
+    return toPage(await run(db, { ...values, ...bounds }), limit);
   };
 }

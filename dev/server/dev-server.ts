@@ -1,5 +1,4 @@
 import { fileURLToPath } from 'node:url';
-import { ApiError } from '@oddjobs/core/errors';
 import { addOperator } from '@oddjobs/server/backoffice/operators/accounts';
 import { createDiskMediaStore } from '@oddjobs/server/platform/media/disk-media-store';
 import { prepareDatabase } from '@oddjobs/server/prepare-database';
@@ -13,9 +12,6 @@ import { sendFakeRefund } from './stand-ins/fake-payment-gateway';
 import { createStandIns } from './stand-ins/parts';
 
 const MEDIA_DIR = fileURLToPath(new URL('../../.data/dev-media', import.meta.url));
-
-/** Routes that stay on this computer when the server is opened to a phone. */
-const LOOPBACK_ONLY = /^\/(dev|backoffice)\b/;
 
 export async function startDevServer(databaseUrl: string, address: { host: string; port: number }) {
   const log = pino(pretty({ ignore: 'pid,hostname', sync: true }));
@@ -31,11 +27,6 @@ export async function startDevServer(databaseUrl: string, address: { host: strin
     sweepsEachMinute: true,
   });
   serveControls(server, standIns);
-  server.http.addHook('onRequest', ({ ip, routeOptions }, _reply, done) => {
-    done(
-      ip !== '127.0.0.1' && LOOPBACK_ONLY.test(routeOptions.url ?? '') ? new ApiError('notFound') : undefined,
-    );
-  });
   await server.http.listen(address);
 
   const hasUsers = await server.context.db.selectFrom('users').select('id').limit(1).executeTakeFirst();

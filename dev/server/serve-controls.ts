@@ -1,3 +1,4 @@
+import { ApiError } from '@oddjobs/core/errors';
 import type { Server } from '@oddjobs/server/server';
 import { advanceClock, getDevState, setPaymentOutcome } from '../controls';
 import { centre, signIns } from './demo/neighbourhood';
@@ -5,7 +6,19 @@ import type { StandIns } from './stand-ins/parts';
 
 const MOST_SHOWN = 20;
 
-export function serveControls({ route, context, sweep }: Server, { clock, gateway, mailer, push }: StandIns) {
+/** Routes that stay on this computer when the server is opened to a phone. */
+const LOOPBACK_ONLY = /^\/(dev|backoffice)\b/;
+
+export function serveControls(
+  { http, route, context, sweep }: Server,
+  { clock, gateway, mailer, push }: StandIns,
+) {
+  http.addHook('onRequest', ({ ip, routeOptions }, _reply, done) => {
+    done(
+      ip !== '127.0.0.1' && LOOPBACK_ONLY.test(routeOptions.url ?? '') ? new ApiError('notFound') : undefined,
+    );
+  });
+
   route(getDevState, async () => {
     const job = await context.db
       .selectFrom('bookings')

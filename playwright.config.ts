@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 import './dev/server/environment';
@@ -9,12 +10,17 @@ const chromium =
     .find(Boolean);
 if (!chromium) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its program.');
 
+const inProject = (path) => fileURLToPath(new URL(path, import.meta.url));
+
 export default defineConfig({
   testDir: 'test/browser',
   // A run empties its folder first, so each has its own. Workers inherit the name.
-  outputDir: (process.env.BROWSER_RESULTS ??= `test-results/${process.pid}`),
-  globalSetup: ['./test/browser/support/template-database.ts', './test/browser/support/export-app.ts'],
+  outputDir: (process.env.BROWSER_RESULTS ??= inProject(`test-results/${process.pid}`)),
+  globalSetup: ['test/browser/support/template-database.ts', 'test/browser/support/export-app.ts'].map(
+    inProject,
+  ),
   fullyParallel: true,
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   retries: 0,
   timeout: 90_000,
@@ -29,6 +35,8 @@ export default defineConfig({
       executablePath: chromium,
       args: [
         '--use-fake-device-for-media-stream',
+        // Each context would otherwise start pages for an address bar that nobody sees, and a spare renderer.
+        '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,SpareRendererForSitePerProcess',
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
       ],
     },

@@ -1,18 +1,24 @@
 import { randomUUID } from 'node:crypto';
-import { listMessages, sendMessage } from '@oddjobs/core/api/chat';
+import { listMessages } from '@oddjobs/core/api/chat';
 import { getThread } from '@oddjobs/core/api/matching';
+import { report } from '@oddjobs/core/api/safety';
 import { durationsMs } from '@oddjobs/core/limits';
 import { expect } from '@playwright/test';
 import { fund } from '../../dev/server/people/errands';
-import { contestedJob, jobAt } from '../support/scenes';
+import { newOperator } from '../support/operator';
+import { contestedJob, jobAt, say } from '../support/scenes';
 import { test } from './support/fixtures';
-import { alerts, button, field, heading, text } from './support/locators';
-import { pickFiles } from './support/posting';
+import { alerts, button, field, heading, row, text } from './support/locators';
+import { pickFiles, TITLE } from './support/posting';
+import { rowsOf } from './support/records';
 
 const BY_SOCKET = { timeout: durationsMs.poll / 2 };
 
-const say = (person, matchId, words) =>
-  person.call(sendMessage, { params: { matchId }, body: { key: randomUUID(), text: words } });
+async function takeDownReported(server) {
+  const [{ id }] = await rowsOf(server, 'reports');
+  const operator = await newOperator(server);
+  await operator.act(`/backoffice/reports/${id}`, 'takeDown', { reason: 'It breaks the terms' });
+}
 
 const storedTexts = async (person, matchId) =>
   (await person.call(listMessages, { params: { matchId }, query: {} })).map((each) => each.text).reverse();
@@ -21,7 +27,7 @@ const unreadBy = async (person, matchId) =>
   (await person.call(getThread, { params: { matchId } })).unreadCount;
 
 async function openChat(page) {
-  await button(page, /Tidy the terrace garden/).click();
+  await row(page, TITLE).click();
   await button(page, /^Chat/).click();
   await expect(field(page, 'Message')).toBeVisible();
   return page;
@@ -151,6 +157,10 @@ test('a thread of 5,000 opens on its last page, and what comes while reading bac
 
   await text(page, 'Note 4971').scrollIntoViewIfNeeded();
   await text(page, 'Note 4950').scrollIntoViewIfNeeded();
+  const subject = { kind: 'message', matchId, id: history[4949].id };
+  await helper.call(report, { body: { key: randomUUID(), subject, reason: 'abusive' } });
+  await takeDownReported(server);
+  await expect(text(page, 'This message was removed')).toBeVisible();
   await say(helper, matchId, 'Still there?');
   await expect(button(page, 'Go to the latest message, 1 new')).toBeVisible();
   expect(await unreadBy(customer, matchId)).toBe(1);
@@ -175,9 +185,7 @@ test('a thread closes and says why, after a booking or a report and a block', as
   await asha.getByRole('radio', { name: /A scam/ }).click();
   await button(asha, 'Send report').click();
   await expect(text(asha, 'Thank you for telling us')).toBeVisible();
-  expect(await server.db.selectFrom('reports').select('content').execute()).toEqual([
-    { content: 'Pay me in cash' },
-  ]);
+  expect(await rowsOf(server, 'reports')).toMatchObject([{ content: 'Pay me in cash' }]);
 
   await button(asha, 'Done').click();
   await button(asha, 'More options').click();
@@ -185,4 +193,8 @@ test('a thread closes and says why, after a booking or a report and a block', as
   await button(asha, 'Block').click();
   await expect(text(asha, 'This chat is closed')).toBeVisible();
   await expect(text(asha, 'Pay me in cash')).toBeVisible();
+
+  await takeDownReported(server);
+  await expect(text(asha, 'This message was removed')).toBeVisible(BY_SOCKET);
+  await expect(text(asha, 'Pay me in cash')).toBeHidden();
 });

@@ -6,14 +6,12 @@ import { expect } from '@playwright/test';
 import { offer, post } from '../../dev/server/people/errands';
 import { freshSpot, newCustomer, newHelper, northOf, PASSWORD, yardJob } from '../support/scenes';
 import { test } from './support/fixtures';
-import { alerts, button, field, fill, heading, radio, tab, text } from './support/locators';
+import { alerts, button, checkbox, field, fill, heading, radio, row, tab, text } from './support/locators';
 import { pickFiles } from './support/posting';
 
-const checkbox = (page, name) => page.getByRole('checkbox', { name });
-
-async function openFromProfile(page, row) {
+async function openFromProfile(page, name) {
   await tab(page, 'Profile').click();
-  await button(page, row).click();
+  await button(page, name).click();
 }
 
 test('the wizard checks each step, resumes after a restart and turns helper mode on', async ({
@@ -47,7 +45,7 @@ test('the wizard checks each step, resumes after a restart and turns helper mode
   await expect(text(page, 'Step 3 of 4')).toBeVisible();
 
   await page.reload();
-  await openFromProfile(page, /^Finish becoming a helper/);
+  await row(page, 'Finish becoming a helper 2 of 4 steps done').click();
   await expect(text(page, 'Step 3 of 4')).toBeVisible();
   await button(page, 'Back').click();
   await expect(checkbox(page, 'Yard')).toBeChecked();

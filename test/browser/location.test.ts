@@ -1,12 +1,11 @@
-import { getJob } from '@oddjobs/core/api/jobs';
 import { searchPlaces } from '@oddjobs/core/api/places';
-import { listMyRequests } from '@oddjobs/core/api/requests';
 import { metresBetween } from '@oddjobs/core/geo';
 import { expect } from '@playwright/test';
 import { newCustomer } from '../support/scenes';
 import { test } from './support/fixtures';
 import { alerts, button, field, text } from './support/locators';
 import { describeYardJob, pickFiles } from './support/posting';
+import { rowsOf } from './support/records';
 
 const NOT_FOUND = "Couldn't find that address, place a pin";
 
@@ -52,8 +51,7 @@ test('with location denied, a typed address places a pin that can be moved', asy
   await expect(field(page, 'Title')).toBeHidden();
 
   const [found] = await customer.call(searchPlaces, { query: { q } });
-  const [{ id }] = (await customer.call(listMyRequests, { query: {} })).items;
-  const job = await customer.call(getJob, { params: { requestId: id } });
+  const [job] = await rowsOf(server, 'requests');
   expect(metresBetween(job, { lat: Number(found.lat), lng: Number(found.lon) })).toBeCloseTo(230, -2);
 });
 

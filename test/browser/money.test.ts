@@ -9,6 +9,7 @@ import { jobAt } from '../support/scenes';
 import { test } from './support/fixtures';
 import { alerts, button, field, fill, heading, link, radio, tab, text } from './support/locators';
 import { openJob, showJob } from './support/open-job';
+import { rowsOf } from './support/records';
 
 const CLIPBOARD = { permissions: ['clipboard-read', 'clipboard-write'] };
 
@@ -48,7 +49,7 @@ test('a refused or timed-out payment can be tried again, and a paid one leads to
   await button(sheet(page), 'Retry').click();
 
   await expectBooked(page);
-  expect(await server.db.selectFrom('orders').select('status').execute()).toEqual([{ status: 'Held' }]);
+  expect(await rowsOf(server, 'orders')).toMatchObject([{ status: 'Held' }]);
 });
 
 test("the provider's page opens, and coming back from it confirms the payment", async ({
@@ -103,7 +104,7 @@ test('a transfer is checked, rejected with a reason, corrected, and books the jo
   await expect(text(page, 'Your transfer is being checked')).toBeVisible();
   await button(page, 'View payment').click();
 
-  const claim = await server.db.selectFrom('transferClaims').selectAll().executeTakeFirst();
+  const [claim] = await rowsOf(server, 'transferClaims');
   await operate(server, rejectClaim, claim.id, 'The last digit looks wrong');
   await expect(sheet(page)).toContainText('From our team: The last digit looks wrong');
   await expect(field(page, 'Reference number')).toHaveValue('312345678900');

@@ -4,6 +4,8 @@ import { offer } from '../../dev/server/people/errands';
 import { jobAt, newCustomer, say } from '../support/scenes';
 import { test } from './support/fixtures';
 import { button, heading, row, tab, text } from './support/locators';
+import { tapPush } from './support/open-job';
+import { rowsOf } from './support/records';
 
 async function expectToOpen(page, entry, landmark) {
   await row(page, entry).click();
@@ -52,7 +54,7 @@ test('push is offered once there is news to wait for, and each push opens its ow
   openApp,
 }) => {
   const customer = await newCustomer(server);
-  const devices = () => server.db.selectFrom('devices').selectAll().execute();
+  const devices = () => rowsOf(server, 'devices');
   const page = await openApp(customer);
   await expect(row(page, 'Become a helper')).toBeVisible();
   await expect(button(page, 'Turn on')).toBeHidden();
@@ -73,11 +75,7 @@ test('push is offered once there is news to wait for, and each push opens its ow
 
   async function tap(title) {
     const { body, data } = server.push.sent.find((push) => push.title === title);
-    await page.evaluate((detail) => dispatchEvent(new CustomEvent('push-tap', { detail })), {
-      title,
-      body,
-      ...data,
-    });
+    await tapPush(page, { title, body, ...data });
   }
   await tap('Ravi offered ₹500');
   await expect(button(page, 'Accept & fund')).toBeVisible();

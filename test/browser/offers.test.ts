@@ -3,8 +3,9 @@ import { durationsMs } from '@oddjobs/core/limits';
 import { expect } from '@playwright/test';
 import { jobAt } from '../support/scenes';
 import { test } from './support/fixtures';
-import { alerts, button, field, fill, text } from './support/locators';
+import { alerts, button, field, fill, row, tab, text } from './support/locators';
 import { openJob } from './support/open-job';
+import { countTaps } from './support/taps';
 
 const offersIn = async ({ helper, matchId }) =>
   (await helper.call(getThread, { params: { matchId } })).offers;
@@ -14,14 +15,19 @@ test('an offer takes three taps from its notification, and can be withdrawn, dec
   openApp,
 }) => {
   const job = await jobAt(server, 'Open');
-  const ravi = await openJob(openApp, job.helper, job.requestId);
+  const ravi = await openApp(job.helper, { role: 'helper' });
   async function offerTheBudget() {
     await button(ravi, 'Make offer').click();
     await button(ravi, 'Send offer').click();
     await expect(button(ravi, 'Withdraw')).toBeVisible();
   }
 
+  await tab(ravi, /^Notifications/).click();
+  const taps = await countTaps(ravi);
+  await row(ravi, 'New job near you').click();
   await offerTheBudget();
+  expect(await taps()).toBe(3);
+
   await button(ravi, 'Withdraw').click();
   await button(ravi, 'Withdraw offer').click();
   await offerTheBudget();

@@ -2,9 +2,11 @@ import { json } from 'node:stream/consumers';
 import { getMe, signIn } from '@oddjobs/core/api/accounts';
 import { cancelJob } from '@oddjobs/core/api/jobs';
 import { expect } from '@playwright/test';
-import { jobAt, newCustomer, PASSWORD, photo } from '../support/scenes';
+import { jobAt, newCustomer, PASSWORD } from '../support/scenes';
 import { test } from './support/fixtures';
 import { alerts, button, field, fill, heading, radio, row, tab, text } from './support/locators';
+import { pickFiles } from './support/posting';
+import { rowsOf } from './support/records';
 
 async function openProfile(openApp, user) {
   const page = await openApp(user);
@@ -23,9 +25,7 @@ test('details, password and language can be changed, and the data downloaded', a
   await expect(field(page, 'Birthday')).toHaveValue('05/12/1990');
   await fill(page, { Name: 'Asha Menon', Email: asha.email.toUpperCase() });
   await expect(field(page, 'Password')).toBeHidden();
-  const chooser = page.waitForEvent('filechooser');
-  await row(page, 'photo').click();
-  await (await chooser).setFiles({ name: 'me.jpg', mimeType: 'image/jpeg', buffer: photo });
+  await pickFiles(page);
   await expect(button(page, 'Change photo')).toBeVisible();
 
   await fill(page, { Email: 'asha@example.com' });
@@ -61,7 +61,7 @@ test('signing out needs the server, and ends the session and its pushes there', 
 }) => {
   consoleLog.expect(/ERR_CONNECTION_RESET/);
   const asha = await newCustomer(server);
-  const devices = () => server.db.selectFrom('devices').selectAll().execute();
+  const devices = () => rowsOf(server, 'devices');
   const page = await openApp(asha);
   await tab(page, 'Notifications').click();
   await button(page, 'Turn on').click();

@@ -4,10 +4,12 @@ import { writeReview } from '@oddjobs/core/api/reviews';
 import { listBlocks } from '@oddjobs/core/api/safety';
 import { durationsMs, limits } from '@oddjobs/core/limits';
 import { expect } from '@playwright/test';
+import { record } from '../api/money/money-scenes';
 import { jobAt } from '../support/scenes';
 import { test } from './support/fixtures';
 import { alerts, button, field, fill, heading, link, text } from './support/locators';
 import { openJob, showJob } from './support/open-job';
+import { rowsOf } from './support/records';
 
 const choose = (page, name) => page.getByRole('radio', { name }).click();
 
@@ -65,7 +67,7 @@ test('a review edited down to two stars offers to block the helper', async ({ se
   expect((await job.customer.call(listBlocks, { query: {} })).items).toMatchObject([{ id: job.helper.id }]);
 });
 
-test('after seven days the review is fixed, and a tip can still be sent alone', async ({
+test('after seven days the review is fixed, and a tip can still be sent alone, by transfer', async ({
   server,
   openApp,
 }) => {
@@ -78,9 +80,18 @@ test('after seven days the review is fixed, and a tip can still be sent alone', 
   await expect(link(asha, 'Edit review')).toHaveCount(0);
   await button(asha, 'Send a tip').click();
   await button(asha, 'Send tip').click();
-  await button(asha, 'Pay ₹50').click();
+  await button(asha, 'Pay by transfer instead').click();
+  await expect(text(asha, 'Send exactly ₹50')).toBeVisible();
+  await fill(asha, { 'Reference number': '312345678901' });
+  await button(asha, 'Send reference').click();
+  await button(asha, 'Done').click();
 
   await showJob(asha, job.requestId);
+  await expect(text(asha, 'Your transfer is being checked')).toBeVisible();
+  await expect(button(asha, 'Send a tip')).toHaveCount(0);
+
+  const [claim] = await rowsOf(server, 'transferClaims');
+  await record(server, claim, '312345678901', 50_00);
   await expect(text(asha, 'Plus a tip of ₹50')).toBeVisible();
   await expect(button(asha, 'Send a tip')).toHaveCount(0);
 });

@@ -3,10 +3,8 @@ import { expect } from '@playwright/test';
 import { jobAt } from '../support/scenes';
 import { test } from './support/fixtures';
 import { alerts, button, fill, heading, radio, row, tab, text } from './support/locators';
-
-const TITLE = 'Tidy the terrace garden';
-
-const reports = (server) => server.db.selectFrom('reports').selectAll().execute();
+import { TITLE } from './support/posting';
+import { rowsOf } from './support/records';
 
 test('a helper reports a request, blocks its customer, and later unblocks her', async ({
   server,
@@ -28,7 +26,7 @@ test('a helper reports a request, blocks its customer, and later unblocks her', 
   await radio(ravi, /^A scam/).click();
   await button(ravi, 'Send report').click();
   await expect(heading(ravi, 'Thank you for telling us')).toBeVisible();
-  expect(await reports(server)).toMatchObject([
+  expect(await rowsOf(server, 'reports')).toMatchObject([
     { kind: 'request', subjectId: requestId, reason: 'scam', details: 'She wants to pay in <b>cash</b>.' },
   ]);
 
@@ -59,7 +57,9 @@ test('a customer reports her booked helper, and blocking him cancels the job', a
   await radio(page, 'I feel unsafe').click();
   await button(page, 'Send report').click();
   await button(page, 'Done').click();
-  expect(await reports(server)).toMatchObject([{ kind: 'person', subjectId: helper.id, reason: 'unsafe' }]);
+  expect(await rowsOf(server, 'reports')).toMatchObject([
+    { kind: 'person', subjectId: helper.id, reason: 'unsafe' },
+  ]);
 
   await button(page, 'More options').click();
   await button(page, 'Block Ravi').click();

@@ -4,16 +4,25 @@ import { createConsoleLog } from './console-log';
 import { serveApp, storedSignIn } from './serve-app';
 
 export const test = base.extend({
-  /** Set it with `test.use` to replace some of the server's stand-ins. */
-  serverParts: [{}, { option: true }],
+  templateUrl: [process.env.TEMPLATE_DATABASE_URL, { scope: 'worker' }],
 
-  async server({ serverParts }, use) {
-    const server = await startServer(process.env.TEMPLATE_DATABASE_URL, {
-      devControls: true,
-      ...serverParts,
-    });
+  /** Dropping a database waits for a checkpoint, so a worker waits for its drops only once, at its end. */
+  servers: [
+    async ({ templateUrl }, use) => {
+      const closings = [];
+      await use({
+        start: () => startServer(templateUrl, { devControls: true }),
+        close: (server) => closings.push(server.close()),
+      });
+      await Promise.all(closings);
+    },
+    { scope: 'worker' },
+  ],
+
+  async server({ servers }, use) {
+    const server = await servers.start();
     await use(server);
-    await server.close();
+    servers.close(server);
   },
 
   /** Fails the test on a console error or warning, unless `consoleLog.expect(pattern)` named it. */

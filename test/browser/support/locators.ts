@@ -15,6 +15,8 @@ export const tab = byRole('tab');
 /** A row is named by all that it says, so this takes any part of that. */
 export const row = (page: Page, words: string | RegExp) => page.getByRole('button', { name: words });
 
+export const checkbox = (page: Page, words: string) => page.getByRole('checkbox', { name: words });
+
 export const text = (page: Page, words: string | RegExp) =>
   page.getByText(words).and(page.locator(':visible:not([aria-hidden="true"] *)'));
 

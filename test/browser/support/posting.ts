@@ -1,5 +1,10 @@
-import { photo } from '../../support/scenes';
-import { button, fill, radio } from './locators';
+import { expect } from '@playwright/test';
+import { photo, yardJob } from '../../support/scenes';
+import { button, fill, radio, text } from './locators';
+
+const { title, description, addressText } = yardJob();
+
+export const TITLE = title;
 
 export const jpeg = (buffer = photo) => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
 
@@ -10,23 +15,42 @@ export async function pickFiles(page, files = [jpeg()], opener = 'Add photo') {
   await (await picker).setFiles(files);
 }
 
+export const awaitCamera = (page) =>
+  page.waitForFunction(
+    () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
+  );
+
 /** Needs the camera permission. */
 export async function takePhoto(page) {
   await button(page, 'Add photo').click();
-  await page.waitForFunction(
-    () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
-  );
+  await awaitCamera(page);
   await button(page, 'Take photo').click();
 }
 
 /** Fills in New request, but for its photos and location. */
 export async function describeYardJob(page, values = {}) {
   await fill(page, {
-    Title: 'Tidy the terrace garden',
-    Description: 'Twenty pots need weeding and fresh soil.',
-    'Flat, building and landmark': 'Flat 304, Lotus Apartments',
+    Title: title,
+    Description: description,
+    'Flat, building and landmark': addressText,
     Budget: '500',
     ...values,
   });
   await radio(page, 'Yard').click();
+}
+
+/** Needs a position. */
+export async function pinOwnPosition(page) {
+  await button(page, 'Use my location').click();
+  await expect(text(page, 'Tap the map to move the pin')).toBeVisible();
+}
+
+/** Goes from Home to a New request that is ready to submit. */
+export async function draftYardJob(page, { files, values } = {}) {
+  await button(page, 'Request help').click();
+  await pickFiles(page, files);
+  await describeYardJob(page, values);
+  await pinOwnPosition(page);
+  await expect(button(page, 'Photo 1')).toBeVisible();
+  await expect(button(page, 'Submit')).toBeEnabled();
 }

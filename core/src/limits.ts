@@ -43,6 +43,8 @@ export const limits = {
   photoBytes: 30 * 1024 * 1024,
   /** Cameras sold as "50 megapixels" write up to 8192 × 6144. */
   photoPixels: 8192 * 6144,
+  /** For the rare encodings that take much more memory to decode. */
+  bulkyPhotoPixels: 4096 * 4096,
   pageSize: { default: 20, max: 100 },
   bodyBytes: 64 * 1024,
   socketFrameBytes: 1024,

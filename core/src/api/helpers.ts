@@ -71,6 +71,7 @@ export const saveHelperCategories = saveSetting(
     categories: z
       .array(categoryId, problem('categoriesRequired'))
       .min(1, problem('categoriesRequired'))
+      .max(categoryIds.length)
       .overwrite((chosen) => categoryIds.filter((category) => chosen.includes(category))),
   }),
 );

@@ -25,9 +25,9 @@ export const requestFields = address.extend({
   categoryId,
   photoUrls: z
     .array(photoUrl, problem('photoCount'))
-    .overwrite((urls) => [...new Set(urls)])
     .min(limits.requestPhotos.min, problem('photoCount'))
-    .max(limits.requestPhotos.max, problem('photoCount')),
+    .max(limits.requestPhotos.max, problem('photoCount'))
+    .overwrite((urls) => [...new Set(urls)]),
   budgetPaise: pricePaise,
   preferredStart: instant.nullable().default(null),
   preferredEnd: instant.nullable().default(null),

@@ -37,7 +37,9 @@ export async function receivePhoto(context: Context, userId: string, url: string
     .where('ownerId', '=', userId)
     .executeTakeFirst();
   if (!upload) refuse('notFound');
-  if (!upload.storedAt) await store(context, url, await cleanPhoto(bytes));
+  if (upload.storedAt) return;
+  await context.rates.countDecode(userId);
+  await store(context, url, await cleanPhoto(bytes));
 }
 
 export async function copyPhoto(context: Context, fromUrl: string, toUrl: string) {

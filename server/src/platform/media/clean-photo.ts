@@ -6,7 +6,7 @@ import type { Readable } from 'node:stream';
 import { refuse } from '@oddjobs/core/errors';
 import { limits } from '@oddjobs/core/limits';
 import pLimit from 'p-limit';
-import sharp from 'sharp';
+import sharp, { type Metadata } from 'sharp';
 
 // Only the decoders of formats that phones produce ever see a user's bytes.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -23,10 +23,15 @@ const toJpeg = (source: string | Buffer, edge: number) =>
     .jpeg()
     .toBuffer();
 
+/** These are decoded whole, not in strips: 50 megapixels of interlaced PNG take 400 MB. */
+const isBulky = ({ format, isProgressive, chromaSubsampling }: Metadata) =>
+  format === 'heif' || (isProgressive && chromaSubsampling !== '4:2:0');
+
 async function reencode(file: string) {
   const unreadable = () => refuse('notAPhoto');
-  const { width, height } = await sharp(file, { limitInputPixels: false }).metadata().catch(unreadable);
-  if (width * height > limits.photoPixels) refuse('photoTooLarge');
+  const header = await sharp(file, { limitInputPixels: false }).metadata().catch(unreadable);
+  const mostPixels = isBulky(header) ? limits.bulkyPhotoPixels : limits.photoPixels;
+  if (header.width * header.height > mostPixels) refuse('photoTooLarge');
   const full = await inTurn(() => toJpeg(file, limits.photoEdgePixels)).catch(unreadable);
   return { full, thumbnail: await toJpeg(full, limits.thumbnailEdgePixels) };
 }

@@ -24,7 +24,10 @@ const matchReason = z.enum([
 
 export type MatchReason = z.output<typeof matchReason>;
 
-const distanceKm = z.number().nullable().describe("From the helper's home area to the job's, to half a km.");
+const distanceKm = z
+  .number()
+  .nullable()
+  .describe("From the helper's home area to the job's, to half a km, until the thread closes.");
 
 const match = z.object({
   id,

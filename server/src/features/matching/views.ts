@@ -12,8 +12,8 @@ import { shownKm } from './eligibility';
 import { findOwnMatch, hasParty } from './match';
 import { offerAt, selectOffers } from './offer-view';
 
-/** Null once the helper has deleted their account, and their home with it. */
-export const distanceKm = sql<number | null>`case when home_lat is not null then ${shownKm} end`.as(
+/** Null once the match is closed, or old requests would keep track of where a helper has moved to. */
+export const distanceKm = sql<number | null>`case when closed_at is null then ${shownKm} end`.as(
   'distanceKm',
 );
 

@@ -6,9 +6,18 @@ import { readWebhook, REFUND_FAILED, type Razorpay } from '../../payments/razorp
 import { settleOnlineRefund } from './online-refunds';
 import { receiveByLink } from './payment-links';
 
+function readNews({ log }: Context, body: Buffer) {
+  try {
+    return readWebhook(body);
+  } catch (err) {
+    log.warn({ err }, 'Razorpay signed an event that we cannot read');
+    return refuse('invalidInput');
+  }
+}
+
 /** Repeats need no bookkeeping: a receipt is recorded once, and a refund fails once. */
 async function act(context: Context, body: Buffer) {
-  const news = readWebhook(body);
+  const news = readNews(context, body);
   // The operator's Razorpay account can have links and refunds that are not ours.
   const ourId = id.safeParse(news?.ourId).data;
   if (!news || !ourId) return;

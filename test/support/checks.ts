@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { requestResetCode } from '@oddjobs/core/api/accounts';
 import { getJob } from '@oddjobs/core/api/jobs';
 import { listRequestMatches } from '@oddjobs/core/api/matching';
 import { listNotifications } from '@oddjobs/core/api/notifications';
@@ -48,6 +49,12 @@ const pollCount = ({ db }, rows) =>
 
 export async function tasksDone(server) {
   await pollCount(server, sql`graphile_worker.jobs where run_at <= now()`).toBe(0);
+}
+
+export async function mailedCode(server, { email }) {
+  await server.nobody.call(requestResetCode, { body: { email } });
+  await tasksDone(server);
+  return server.mailer.sent.findLast(({ to }) => to === email)?.text.match(/\d{8}/)[0];
 }
 
 /** At least `count`, since the sweep that runs every minute may be waiting too. */

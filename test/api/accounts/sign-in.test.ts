@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import * as api from '@oddjobs/core/api/accounts';
 import { describe, expect, test } from 'vitest';
 import { connect } from '../../../dev/server/people/person';
-import { DAY, MINUTE, outcome, tasksDone } from '../../support/checks';
+import { DAY, MINUTE, outcome, mailedCode } from '../../support/checks';
 import { newCustomer } from '../../support/scenes';
 import { serverForFile } from '../../support/server-for-file';
 
@@ -151,15 +151,9 @@ describe('a reset code', () => {
   const reset = ({ email }, code, newPassword = NEW_PASSWORD) =>
     outcome(server.nobody.call(api.resetPassword, { body: { email, code, newPassword } }));
 
-  async function mailedCode({ email }) {
-    await server.nobody.call(api.requestResetCode, { body: { email } });
-    await tasksDone(server);
-    return server.mailer.sent.findLast(({ to }) => to === email)?.text.match(/\d{8}/)[0];
-  }
-
   test('works once, even when sent twice together, and signs out every device', async () => {
     const user = await newCustomer(server);
-    const code = await mailedCode(user);
+    const code = await mailedCode(server, user);
     expect(JSON.stringify(await server.db.selectFrom('passwordResets').selectAll().execute())).not.toContain(
       code,
     );
@@ -178,7 +172,7 @@ describe('a reset code', () => {
     [15 * MINUTE, wrong],
   ])('after %i ms: %j', async (ms, expected) => {
     const user = await newCustomer(server);
-    const code = await mailedCode(user);
+    const code = await mailedCode(server, user);
     server.clock.advance(ms);
     expect(await reset(user, code)).toEqual(expected);
   });
@@ -188,16 +182,16 @@ describe('a reset code', () => {
     [5, wrong],
   ])('after %i wrong tries: %j, and a new code works', async (tries, expected) => {
     const user = await newCustomer(server);
-    const code = await mailedCode(user);
+    const code = await mailedCode(server, user);
     const guess = code.replace(/.$/, (digit) => (Number(digit) + 1) % 10);
     await Promise.all(Array.from({ length: tries }, () => reset(user, guess)));
     expect(await reset(user, code)).toEqual(expected);
-    expect(await reset(user, await mailedCode(user))).toBe('ok');
+    expect(await reset(user, await mailedCode(server, user))).toBe('ok');
   });
 
   test("is ended by a newer code or a new email, and opens nobody else's account", async () => {
     const [user, other] = [await newCustomer(server), await newCustomer(server)];
-    const [older, newer] = [await mailedCode(user), await mailedCode(user)];
+    const [older, newer] = [await mailedCode(server, user), await mailedCode(server, user)];
     expect(await reset(user, older)).toEqual(wrong);
     expect(await reset(other, newer)).toEqual(wrong);
     const moved = await user.call(api.updateMe, {
@@ -208,7 +202,7 @@ describe('a reset code', () => {
 
   test('for an unknown email gets the same answers and no mail', async () => {
     const unknown = { email: 'nobody@example.com' };
-    expect(await mailedCode(unknown)).toBeUndefined();
+    expect(await mailedCode(server, unknown)).toBeUndefined();
     expect(await reset(unknown, '12345678')).toEqual(wrong);
   });
 });

@@ -10,10 +10,10 @@ import { openSocket } from '../../support/socket';
 /** For what a background task brings about. */
 export const eventually = (read) => expect.poll(read, { timeout: 45_000 });
 
-/** A log that keeps its lines, down to debug. */
-export function keptLog() {
+/** A log that keeps its lines, down to this level. */
+export function keptLog(level = 'debug') {
   const lines = [];
-  return { lines, log: pino({ level: 'debug' }, { write: (line) => lines.push(JSON.parse(line)) }) };
+  return { lines, log: pino({ level }, { write: (line) => lines.push(JSON.parse(line)) }) };
 }
 
 export const say = (person, matchId, text = 'Is ten o’clock good?') =>

@@ -1,6 +1,6 @@
 import { systemClock } from '@oddjobs/server/platform/clock';
 import { expect } from '@playwright/test';
-import { OPERATOR_PASSWORD } from '../../support/operator';
+import { account } from '../../support/busy-day';
 import {
   runOperatorCommand,
   startProductionServer,
@@ -9,8 +9,6 @@ import {
 import { cloneDatabase } from '../../support/test-server';
 import { test as base } from '../support/fixtures';
 import { button, heading } from '../support/locators';
-
-export const account = { email: 'meera@example.com', password: OPERATOR_PASSWORD };
 
 export const test = base.extend({
   /** The built server, with no stand-in in it, and an operator made by its command. */

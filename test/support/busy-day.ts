@@ -5,9 +5,11 @@ import { arrive, openDispute } from '@oddjobs/core/api/jobs';
 import { claimTransfer } from '@oddjobs/core/api/money';
 import { createBookingOrder } from '@oddjobs/core/api/payments';
 import { report } from '@oddjobs/core/api/safety';
-import { browse } from '../../support/operator';
-import { jobAt } from '../../support/scenes';
-import { account } from './fixtures';
+import { browse, OPERATOR_PASSWORD } from './operator';
+import { jobAt } from './scenes';
+
+/** The operator who works this day. Add them to the server first. */
+export const account = { email: 'meera@example.com', password: OPERATOR_PASSWORD };
 
 let references = 412_345_678_900;
 

@@ -9,6 +9,7 @@ import { showToast } from '../ui/toast';
 import { ApiContext, connect } from './connection';
 import { LiveUpdates } from './live-updates';
 import { createStoredCache, type Entries } from './stored-cache';
+import { HoldContext } from './use-read';
 
 interface Props extends PropsWithChildren {
   apiUrl: string;
@@ -63,7 +64,9 @@ export function ApiProvider({ apiUrl, token, storedAnswers, children }: Props) {
   return (
     <ApiContext value={api}>
       <SWRConfig value={config}>
-        <LiveUpdates>{children}</LiveUpdates>
+        <HoldContext value={cache.hold}>
+          <LiveUpdates>{children}</LiveUpdates>
+        </HoldContext>
       </SWRConfig>
     </ApiContext>
   );

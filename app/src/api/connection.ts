@@ -1,11 +1,15 @@
+import { postRequest } from '@oddjobs/core/api/matching';
 import { SOCKET_PATH } from '@oddjobs/core/api/socket';
 import { createClient, readAnswer } from '@oddjobs/core/client';
 import { errorStatuses, refuse } from '@oddjobs/core/errors';
+import { durationsMs } from '@oddjobs/core/limits';
 import type { Device } from '../device/device';
 import { requiredContext } from '../required-context';
 
 /** How long a call may take, and how long an upload may stand still. */
 const TIMEOUT_MS = 20_000;
+
+const timeoutFor = (path: string) => (path === postRequest.path ? durationsMs.matchingSpinner : TIMEOUT_MS);
 
 interface Settings {
   apiUrl: string;
@@ -34,7 +38,7 @@ export function connect({ apiUrl, token, photos, onSessionEnded }: Settings) {
       fetch(apiUrl + path, {
         ...request,
         headers: { ...request.headers, ...credentials },
-        signal: AbortSignal.timeout(TIMEOUT_MS),
+        signal: AbortSignal.timeout(timeoutFor(path)),
       }).then(async (response) => ({ status: response.status, body: await response.text() })),
     ),
   );

@@ -19,6 +19,9 @@ import { useRefresh } from './use-refresh';
 
 type Socket = ReturnType<typeof openSocket>;
 
+/** One step of a job sends several events, which should cost a weak network one round of reads. */
+const GATHER_MS = 100;
+
 /** Null while the socket is down. */
 const SocketContext = createContext<Socket | null>(null);
 
@@ -32,6 +35,16 @@ export function LiveUpdates({ children }: PropsWithChildren) {
 
   useEffect(() => {
     if (!settings || !online || !inForeground) return;
+    const stale = new Set<string | null>();
+    function refreshSoon(requestId: string | null) {
+      if (stale.has(requestId)) return;
+      stale.add(requestId);
+      setTimeout(() => {
+        stale.delete(requestId);
+        void (requestId ? refresh.request(requestId) : refresh.everything());
+      }, GATHER_MS);
+    }
+
     const socket = openSocket({
       ...settings,
       onDown: () => setLiveSocket(null),
@@ -40,7 +53,7 @@ export function LiveUpdates({ children }: PropsWithChildren) {
           setLiveSocket(socket);
           void refresh.everything();
         } else if (event.type === 'notification' || event.type === 'changed') {
-          void (event.requestId ? refresh.request(event.requestId) : refresh.everything());
+          refreshSoon(event.requestId);
         }
       },
     });

@@ -31,6 +31,20 @@ test('keeps the answers used last that fit, and no searches or errors', async ()
   expect(await readStoredAnswers({ ...device, appVersion: '1.1.0' })).toEqual(new Map());
 });
 
+test('memory keeps only what is stored or on a screen', () => {
+  const { cache } = setUp();
+  function read(...ids) {
+    for (const id of ids) cache.set(jobKey(id), { data: id.repeat(MOST_STORED_CHARACTERS * 0.4) });
+    cache.save();
+    return [...cache.keys()];
+  }
+  const release = cache.hold(jobKey('a'));
+
+  expect(read('a', 'b', 'c', 'd')).toEqual(['a', 'c', 'd'].map(jobKey));
+  release();
+  expect(read('e')).toEqual(['d', 'e'].map(jobKey));
+});
+
 test('an answer that arrives after signing out is not stored', async () => {
   const { device, cache } = setUp(() => false);
   cache.set(jobKey('a'), { data: 'Flat 4' });

@@ -43,19 +43,37 @@ export async function readStoredAnswers({ storage, appVersion }: Store): Promise
   return new Map(stored?.appVersion === appVersion ? stored.answers : []);
 }
 
-/** A cache for SWR that writes itself to storage for as long as its session lasts. */
+/**
+ * A cache for SWR that writes itself to storage for as long as its session lasts.
+ * What does not fit there leaves memory too, unless a screen is showing it.
+ */
 export function createStoredCache(
   { storage, appVersion }: Store,
   entries: Entries,
   isSignedIn: () => boolean,
 ) {
   let pendingSave: ReturnType<typeof setTimeout> | undefined;
+  const shownKeys: string[] = [];
+
+  function forgetAllBut(kept: Entries) {
+    for (const key of entries.keys()) {
+      // The keys of a list's pages contain the list's own.
+      if (!kept.has(key) && !shownKeys.some((shown) => key.includes(shown))) entries.delete(key);
+    }
+  }
+
+  /** Keeps a read in memory until the returned function is called. */
+  function hold(key: string) {
+    shownKeys.push(key);
+    return () => void shownKeys.splice(shownKeys.indexOf(key), 1);
+  }
 
   function save() {
     if (pendingSave === undefined) return;
     clearTimeout(pendingSave);
     pendingSave = undefined;
     const stored: Stored = { appVersion, answers: latestThatFit(entries) };
+    forgetAllBut(new Map(stored.answers));
     // On a full disk the app still works, from the server.
     if (isSignedIn()) storage.setItem(STORAGE_KEY, JSON.stringify(stored)).catch(() => undefined);
   }
@@ -70,5 +88,5 @@ export function createStoredCache(
       entries.set(key, state);
     },
   };
-  return { ...cache, save };
+  return { ...cache, save, hold };
 }

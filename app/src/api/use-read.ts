@@ -1,9 +1,10 @@
 import type { InputArgument } from '@oddjobs/core/client';
 import type { Answer, Endpoint, Input } from '@oddjobs/core/endpoint';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import useSWR, { type SWRConfiguration, type SWRResponse } from 'swr';
 import useSWRInfinite from 'swr/infinite';
 import type * as z from 'zod';
+import { requiredContext } from '../required-context';
 import { useApi } from './connection';
 import { codeOf, isTemporary } from './failure';
 import { keyOf } from './keys';
@@ -13,6 +14,18 @@ type Options = Pick<SWRConfiguration, 'keepPreviousData' | 'refreshInterval'>;
 type Arguments<E extends Endpoint> = keyof Input<E> extends never
   ? [input?: null, options?: Options]
   : [input: Input<E> | null, options?: Options];
+
+const [HoldContext, useHold] = requiredContext<(key: string) => () => void>('Hold');
+
+export { HoldContext };
+
+/** A read's key, which the cache holds on to for as long as the caller is mounted. */
+function useHeldKey(endpoint: Endpoint, input: object | null | undefined) {
+  const hold = useHold();
+  const key = input === null ? null : keyOf(endpoint, input);
+  useEffect(() => (key ? hold(key) : undefined), [hold, key]);
+  return key;
+}
 
 /** An earlier answer outlasts a failure to reach the server, but not a refusal. */
 function outcomeOf<Data>(read: Pick<SWRResponse<Data, unknown>, 'data' | 'error' | 'isLoading'>) {
@@ -28,7 +41,7 @@ function outcomeOf<Data>(read: Pick<SWRResponse<Data, unknown>, 'data' | 'error'
 export function useRead<E extends Endpoint>(endpoint: E, ...[input, options]: Arguments<E>) {
   const { call } = useApi();
   const read = useSWR<Answer<E>, unknown>(
-    input === null ? null : keyOf(endpoint, input),
+    useHeldKey(endpoint, input),
     () => call(endpoint, ...([input] as InputArgument<E>)),
     options,
   );
@@ -52,9 +65,10 @@ export function usePagedRead<E extends PagedEndpoint>(
 ) {
   type ThisPage = Answer<E> & Page<ItemOf<E>>;
   const { call } = useApi();
+  const key = useHeldKey(endpoint, input);
   const read = useSWRInfinite<ThisPage, unknown>(
     (_, previous: ThisPage | null) =>
-      input && previous?.nextCursor !== null ? [keyOf(endpoint, input), previous?.nextCursor] : null,
+      key && previous?.nextCursor !== null ? [key, previous?.nextCursor] : null,
     ([, cursor]: [string, string?]) => {
       const pageInput: unknown = { ...input, query: { ...input?.query, cursor } };
       return call(endpoint, ...([pageInput] as InputArgument<E>)) as Promise<ThisPage>;

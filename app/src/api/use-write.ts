@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../device/online';
-import { showToast } from '../ui/toast';
+import { hideErrorToast, showToast } from '../ui/toast';
 import { useApi, type Api } from './connection';
 import { isTemporary } from './failure';
 import { useRefresh } from './use-refresh';
@@ -70,6 +70,7 @@ export function useWrite<Result, Input extends unknown[]>(
     if (running.current) return;
     running.current = true;
     setBusy(true);
+    hideErrorToast();
     try {
       const result = await perform({ call, upload, refresh, keyFor }, ...input);
       keys.current = {};

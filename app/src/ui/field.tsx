@@ -1,6 +1,6 @@
 import { problemOf } from '@oddjobs/core/fields/problems';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { use, useImperativeHandle, useRef, type ReactNode } from 'react';
+import { useImperativeHandle, type ReactNode } from 'react';
 import {
   useController,
   type Control,
@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Icon } from './icon';
 import { Row, Stack } from './layout';
-import { RevealContext } from './scroller';
+import { useReveal } from './scroller';
 import { Text } from './text';
 import { useAnnouncement } from './use-announcement';
 
@@ -99,12 +99,11 @@ export function FormField<Values extends FieldValues, Name extends FieldPath<Val
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
-  const reveal = use(RevealContext);
-  const frame = useRef<View>(null);
+  const [frame, reveal] = useReveal();
   useImperativeHandle(ref, () => ({
     focus() {
       Keyboard.dismiss();
-      if (frame.current) reveal?.(frame.current);
+      reveal();
     },
   }));
   return (

@@ -52,7 +52,7 @@ export function Notice({
               {title}
             </Text>
           ) : null}
-          <Text variant={title ? 'small' : 'body'}>{message}</Text>
+          <Text variant={(title ?? action) ? 'small' : 'body'}>{message}</Text>
         </Stack>
       </Row>
       {action && <Button variant="quiet" {...action} />}
@@ -61,7 +61,7 @@ export function Notice({
 }
 
 const styles = StyleSheet.create({
-  message: { flexGrow: 1, flexBasis: 210 },
+  message: { flexGrow: 1, flexBasis: 180 },
   // Leaves the action a line of its own.
   long: { width: '100%' },
   icon: { paddingTop: 3 },

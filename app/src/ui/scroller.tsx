@@ -1,11 +1,20 @@
-import { createContext, useCallback, useRef, type ReactNode } from 'react';
+import { createContext, use, useCallback, useRef, type ReactNode } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useFieldAboveKeyboard } from '../device/use-field-above-keyboard';
 import { space } from './theme';
 import { useRefreshControl } from './use-refresh-control';
 
-/** Scrolls the nearest screen or sheet to one of its views. */
-export const RevealContext = createContext<((view: View) => void) | null>(null);
+const RevealContext = createContext<((view: View) => void) | null>(null);
+
+/** A ref for a view, and a function that scrolls the nearest screen or sheet to it. */
+export function useReveal() {
+  const scrollTo = use(RevealContext);
+  const view = useRef<View>(null);
+  const reveal = useCallback(() => {
+    if (view.current) scrollTo?.(view.current);
+  }, [scrollTo]);
+  return [view, reveal] as const;
+}
 
 interface ScrollerProps {
   children: ReactNode;

@@ -1,10 +1,16 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { Notice } from './notice';
+import { IconButton } from './icon-button';
+import { Row } from './layout';
+import { statusTones } from './palette';
+import { Text } from './text';
 import { overlayShadow, radius, space, TARGET, useTheme } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 interface Note {
   tone: 'good' | 'danger';
@@ -31,9 +37,15 @@ export const showToast = {
     show({ tone: 'danger', message, onRetry, durationMs: onRetry ? 10_000 : 6000 }),
 };
 
+/** Once the user has acted again, an earlier failure's toast only misleads. */
+export function hideErrorToast() {
+  if (showing?.tone === 'danger') Toast.hide();
+}
+
 function ToastCard({ tone, message, onRetry }: Note) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  useAnnouncement(message);
 
   function retry() {
     Toast.hide();
@@ -41,14 +53,17 @@ function ToastCard({ tone, message, onRetry }: Note) {
   }
 
   return (
-    <View style={[styles.card, { borderColor: colors[tone] }]}>
-      <Notice
-        announce
-        tone={tone}
-        message={message}
-        action={onRetry && { label: t('common.retry'), onPress: retry }}
-      />
-    </View>
+    <Row
+      role="alert"
+      gap="none"
+      style={[styles.card, { borderColor: colors[tone], backgroundColor: colors[statusTones[tone].tint] }]}
+    >
+      <Text variant="small" style={styles.message}>
+        {message}
+      </Text>
+      {onRetry && <IconButton icon={RotateCw} label={t('common.retry')} onPress={retry} />}
+      <IconButton icon={X} label={t('ui.dismiss')} onPress={Toast.hide} />
+    </Row>
   );
 }
 
@@ -70,7 +85,8 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     marginHorizontal: space.lg,
     borderWidth: 1,
-    borderRadius: radius.panel + 1,
+    borderRadius: radius.panel,
     boxShadow: overlayShadow,
   },
+  message: { flex: 1, paddingVertical: space.sm, paddingLeft: space.md },
 });

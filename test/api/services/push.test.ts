@@ -53,7 +53,7 @@ test("each step of a job is pushed once by two servers, in its reader's language
   expect(sorted(sentTo(hers))).toEqual(
     pushes(hers, [
       ['Ravi offered ₹500', 'See the offer for …'],
-      ['Booked with Ravi', '₹500 is held for …'],
+      ['Booked with Ravi', '… for ₹500. The money is held'],
       ['Ravi has arrived', 'Ask for the door code for …'],
       ['Ravi has started', 'Tap Complete when … is done'],
       ['Ravi sent a message', 'About …'],
@@ -61,8 +61,8 @@ test("each step of a job is pushed once by two servers, in its reader's language
   );
   expect(sorted(sentTo(his))).toEqual(
     pushes(his, [
-      ['आपके पास नया काम', 'Asha को … में मदद चाहिए, बजट ₹500'],
-      ['Asha के साथ बुकिंग पक्की', '… के लिए ₹500 सुरक्षित रखे हैं'],
+      ['आपके आसपास नया काम', 'Asha को … में मदद चाहिए, बजट ₹500'],
+      ['Asha के साथ बुकिंग पक्की', '… ₹500 में तय हुआ। पैसे हमारे पास सुरक्षित हैं'],
       ['आपने ₹500 कमाए', '… पूरा हो गया'],
     ]),
   );

@@ -11,7 +11,7 @@ import { useWrite } from '../../api/use-write';
 import { isInForeground, watchForeground } from '../../device/foreground';
 import { useOnline } from '../../device/online';
 import { useSession } from '../../session/session';
-import { joinPages, PAGE_SIZE, withMessage } from './message-pages';
+import { joinPages, PAGE_SIZE, withLatestOf, withMessage } from './message-pages';
 
 const pageOf = (matchId: string, beforeSeq?: number) => ({
   params: { matchId },
@@ -46,13 +46,18 @@ export function useMessages(matchId: string, channel: string | undefined) {
     onDone: (found) => setHeld((held) => ({ ...held, messages: joinPages(held.messages, found) })),
   });
 
+  function receive(message: Message) {
+    setHeld((held) => ({ ...held, messages: withLatestOf(held.messages, message) }));
+    return addMessage(message);
+  }
+
   useChannel(channel, (event) => {
     if (event.type === 'subscribed') void newest.refresh();
     if (event.type === 'read' && event.readerId !== userId)
       setHeardReadSeq((seq) => Math.max(seq, event.seq));
     if (event.type === 'message') {
       void call(getMessage, { params: { matchId, messageId: event.messageId } }).then(
-        addMessage,
+        receive,
         newest.refresh,
       );
     }

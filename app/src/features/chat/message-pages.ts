@@ -10,9 +10,13 @@ export function joinPages(newer: Message[], older: Message[]) {
   return [...newer, ...older.filter(({ seq }) => seq <= next).filter(({ seq }, at) => seq === next - at)];
 }
 
+/** A message comes a second time when it has been taken down. */
+export const withLatestOf = (messages: Message[], message: Message) =>
+  messages.map((held) => (held.seq === message.seq && message.removed ? message : held));
+
 /** The newest page with a message added, or undefined if some that came before it are still unknown. */
 export function withMessage(page: Message[], message: Message) {
   const newest = page[0]?.seq ?? 0;
   if (message.seq > newest + 1) return undefined;
-  return message.seq <= newest ? page : [message, ...page].slice(0, PAGE_SIZE);
+  return message.seq <= newest ? withLatestOf(page, message) : [message, ...page].slice(0, PAGE_SIZE);
 }

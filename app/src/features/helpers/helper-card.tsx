@@ -23,7 +23,7 @@ export function HelperRecord({ helper, distanceKm }: HelperRecordProps) {
   const format = useFormat();
   const jobs = t('helpers.jobs', { count: helper.jobsCompleted });
   return (
-    <Row wrap style={{ rowGap: space.xs }}>
+    <Row wrap gap="md" style={{ rowGap: space.xs }}>
       <Rating average={helper.ratingAvg} count={helper.ratingCount} />
       <Text variant="small" tone="inkSoft">
         {typeof distanceKm === 'number' ? `${jobs} · ${format.distance(distanceKm)}` : jobs}

@@ -36,7 +36,7 @@ function MatchActions({ thread }: { thread: Thread }) {
           grow
           variant={offer ? 'secondary' : 'primary'}
           icon={MessageCircle}
-          label={t('helpers.profile.chat')}
+          label={t('jobs.chat')}
           onPress={() => open('Chat')}
         />
         {offer && <Button grow label={t('offers.view')} onPress={() => open('OfferReview')} />}

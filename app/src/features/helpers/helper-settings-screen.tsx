@@ -40,7 +40,7 @@ function SettingRows({ settings }: { settings: HelperSettings }) {
       ))}
       <ListRow
         icon={Eye}
-        title={t('helpers.settings.viewProfile')}
+        title={t('profile.publicProfile')}
         onPress={() => navigation.navigate('HelperProfile', { helperId: settings.userId })}
       />
       <SwitchRow

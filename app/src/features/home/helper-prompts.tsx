@@ -1,13 +1,17 @@
 import { onboardingSteps } from '@oddjobs/core/api/helpers';
+import { formatRupees } from '@oddjobs/core/money';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import HandHelping from 'lucide-react-native/icons/hand-helping';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
+import { Divided } from '../../ui/section';
 import { Stamp } from '../../ui/stamp';
 import { useHelperSettings, useSetHelperActive } from '../helpers/data';
+import { useEarnings } from '../money/data';
 
 export function PausedNotice() {
   const { t } = useTranslation();
@@ -23,16 +27,27 @@ export function PausedNotice() {
   );
 }
 
-export function NearbyJobsRow() {
+export function HelperShortcuts() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const owedPaise = useEarnings().data?.owedPaise;
   return (
-    <ListRow
-      leading={<Stamp icon={MapPinned} />}
-      title={t('matching.nearby.title')}
-      subtitle={t('home.nearbyHint')}
-      onPress={() => navigation.navigate('NearbyJobs')}
-    />
+    <Divided>
+      <ListRow
+        leading={<Stamp icon={MapPinned} />}
+        title={t('matching.nearby.title')}
+        subtitle={t('home.nearbyHint')}
+        onPress={() => navigation.navigate('NearbyJobs')}
+      />
+      {owedPaise ? (
+        <ListRow
+          leading={<Stamp icon={Wallet} tone="good" />}
+          title={t('home.owed', { amount: formatRupees(owedPaise) })}
+          subtitle={t('money.earnings.meanings.owed')}
+          onPress={() => navigation.navigate('Earnings')}
+        />
+      ) : null}
+    </Divided>
   );
 }
 

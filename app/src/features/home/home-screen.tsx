@@ -13,8 +13,9 @@ import { Skeleton } from '../../ui/skeleton';
 import { EmptyState, ErrorState } from '../../ui/states';
 import { useMe } from '../accounts/data';
 import { PushInvitation } from '../notifications/push-notice';
+import { CategoryGrid } from './category-grid';
 import { useJobLists, useRole } from './data';
-import { HelperInvitation, NearbyJobsRow, PausedNotice } from './helper-prompts';
+import { HelperInvitation, HelperShortcuts, PausedNotice } from './helper-prompts';
 import { LiveJobs, OpenRequests } from './job-sections';
 
 function NoJobs() {
@@ -51,12 +52,22 @@ export function HomeScreen() {
       subtitle={t(`home.tagline.${role}`)}
     />
   );
-  const footer = (
-    <Button icon={Plus} label={t('home.requestHelp')} onPress={() => navigation.navigate('NewRequest')} />
+  const requestHelp = (
+    <Button
+      variant={role === 'customer' ? 'primary' : 'secondary'}
+      icon={Plus}
+      label={t('home.requestHelp')}
+      onPress={() => navigation.navigate('NewRequest')}
+    />
   );
 
   return (
-    <Screen gap="lg" header={header} footer={footer} onRefresh={refresh.everything}>
+    <Screen
+      gap="lg"
+      header={header}
+      footer={role === 'customer' && requestHelp}
+      onRefresh={refresh.everything}
+    >
       <LiveJobs role={role} lists={live} />
       {me?.isHelper && <PausedNotice />}
       <OpenRequests role={role} lists={open} />
@@ -67,12 +78,14 @@ export function HomeScreen() {
           {!hasJobs && <NoJobs />}
           {/* Only someone who is waiting for news has a reason to want alerts. */}
           {(hasJobs || me?.isHelper) && <PushInvitation />}
+          {role === 'customer' && <CategoryGrid />}
           <Stack>
             <Divider />
-            {me?.isHelper ? <NearbyJobsRow /> : <HelperInvitation />}
+            {me?.isHelper ? <HelperShortcuts /> : <HelperInvitation />}
           </Stack>
         </>
       )}
+      {role === 'helper' && requestHelp}
     </Screen>
   );
 }

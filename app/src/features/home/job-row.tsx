@@ -1,4 +1,3 @@
-import type { MyRequest } from '@oddjobs/core/api/requests';
 import { Image } from 'expo-image';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useState, type ReactNode } from 'react';
@@ -12,11 +11,10 @@ import { Money } from '../../ui/money';
 import { CategoryStamp } from '../../ui/stamp';
 import { Tag } from '../../ui/tag';
 import { radius } from '../../ui/theme';
-
-type Outline = Pick<MyRequest, 'title' | 'categoryId' | 'photoUrl'>;
+import { requestIdOf, type JobEntry } from './job-entry';
 
 /** The category's stamp, until the job's photo has loaded over it. */
-function Thumbnail({ job: { categoryId, photoUrl } }: { job: Outline }) {
+function Thumbnail({ job: { categoryId, photoUrl } }: { job: JobEntry }) {
   const source = usePhotoSource(photoUrl, 'thumbnail');
   const [failed, setFailed] = useState(false);
   return (
@@ -35,8 +33,7 @@ function Thumbnail({ job: { categoryId, photoUrl } }: { job: Outline }) {
 }
 
 interface JobRowProps {
-  requestId: string;
-  job: Outline;
+  job: JobEntry;
   /** Joined into one line. Those that are missing are left out. */
   facts: (string | false | null | undefined)[];
   paise?: number;
@@ -46,7 +43,7 @@ interface JobRowProps {
 }
 
 /** A job in a list, which opens it. */
-export function JobRow({ requestId, job, facts, paise, tags, unreadMessages = 0, children }: JobRowProps) {
+export function JobRow({ job, facts, paise, tags, unreadMessages = 0, children }: JobRowProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
@@ -56,13 +53,18 @@ export function JobRow({ requestId, job, facts, paise, tags, unreadMessages = 0,
       leading={<Thumbnail job={job} />}
       trailing={paise !== undefined && <Money paise={paise} />}
       chevron={false}
-      onPress={() => navigation.navigate('Job', { requestId })}
+      onPress={() =>
+        navigation.navigate('Job', {
+          requestId: requestIdOf(job),
+          matchId: 'requestId' in job ? job.id : null,
+        })
+      }
     >
       {children}
       <Row wrap gap="xs">
         {tags}
         {unreadMessages > 0 && (
-          <Tag tone="info" icon={MessageCircle} label={t('home.unread', { count: unreadMessages })} />
+          <Tag tone="info" icon={MessageCircle} label={t('matching.unread', { count: unreadMessages })} />
         )}
       </Row>
     </ListRow>

@@ -48,7 +48,6 @@ export function LiveJobCard({ entry, unreadMessages }: { entry: JobEntry; unread
   return (
     <Panel accent={job && step?.turn === job.role} padding="md" style={{ paddingVertical: space.xs }}>
       <JobRow
-        requestId={requestId}
         job={entry}
         facts={[wordCounterpart(t, entry), entry.scheduledAt && when.at(entry.scheduledAt)]}
         tags={tags}

@@ -23,10 +23,9 @@ export function OwnRequestRow({ request, unreadMessages }: { request: MyRequest;
   const { t } = useTranslation();
   const { now } = useDevice();
   const format = useFormat();
-  const { id, matchCount, createdAt, budgetPaise } = request;
+  const { matchCount, createdAt, budgetPaise } = request;
   return (
     <JobRow
-      requestId={id}
       job={request}
       facts={[
         matchCount > 0 && t('home.request.helpers', { count: matchCount }),
@@ -53,10 +52,9 @@ function BidTag({ match: { customerName: name, offerPaise, counterPaise } }: { m
 export function IncomingRow({ match, unreadMessages }: { match: MyMatch; unreadMessages: number }) {
   const { now } = useDevice();
   const format = useFormat();
-  const { requestId, locality, distanceKm, preferredStart, budgetPaise } = match;
+  const { locality, distanceKm, preferredStart, budgetPaise } = match;
   return (
     <JobRow
-      requestId={requestId}
       job={match}
       facts={[
         locality,

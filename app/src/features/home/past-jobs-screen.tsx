@@ -12,7 +12,7 @@ import { EmptyState } from '../../ui/states';
 import { Tag } from '../../ui/tag';
 import { useMe } from '../accounts/data';
 import { useJobLists, useRole } from './data';
-import { requestIdOf, wordCounterpart, type JobEntry } from './job-entry';
+import { wordCounterpart, type JobEntry } from './job-entry';
 import { JobRow } from './job-row';
 
 function PastJobRow({ entry }: { entry: JobEntry }) {
@@ -22,7 +22,6 @@ function PastJobRow({ entry }: { entry: JobEntry }) {
   const completed = status === 'Completed';
   return (
     <JobRow
-      requestId={requestIdOf(entry)}
       job={entry}
       facts={[wordCounterpart(t, entry), format.date((completed && scheduledAt) || createdAt)]}
       paise={(completed && pricePaise) || undefined}

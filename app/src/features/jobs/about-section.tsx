@@ -10,7 +10,7 @@ import { Photo } from '../../ui/photo';
 import { PhotoViewer } from '../../ui/photo-viewer';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { Fact } from './fact';
+import { Fact } from '../../ui/fact';
 import { useWhen } from './use-when';
 
 function Thumbnail({ url, ...photo }: { url: string; label: string; size: number; onPress: () => void }) {

@@ -12,7 +12,7 @@ import { Stars } from '../../ui/stars';
 import { Text } from '../../ui/text';
 import { awaitsReview, canEditReview, canTip } from './afterwards';
 import { useTransferSent } from './data';
-import { Fact } from './fact';
+import { Fact } from '../../ui/fact';
 import { useOtherName } from './other-person';
 import { useWhen } from './use-when';
 

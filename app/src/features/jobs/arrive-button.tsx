@@ -1,10 +1,13 @@
 import type { Job } from '@oddjobs/core/api/jobs';
 import { isAtJob, metresBetween } from '@oddjobs/core/geo';
+import Navigation from 'lucide-react-native/icons/navigation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice, type Position } from '../../device/device';
 import { Button } from '../../ui/button';
+import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
+import { usePhoneApps } from '../../ui/use-phone-apps';
 import { useArrive } from './data';
 import { useOtherName } from './other-person';
 
@@ -20,6 +23,8 @@ function Obstacle({ job, position }: { job: Job; position: Position }) {
 }
 
 export function ArriveButton({ job, label }: { job: Job; label: string }) {
+  const { t } = useTranslation();
+  const { showDirections } = usePhoneApps();
   const { locate } = useDevice();
   const arrive = useArrive(job.id);
   const [lastPosition, setLastPosition] = useState<Position>();
@@ -34,7 +39,16 @@ export function ArriveButton({ job, label }: { job: Job; label: string }) {
   return (
     <>
       {lastPosition && <Obstacle job={job} position={lastPosition} />}
-      <Button label={label} {...arrive.state} onPress={checkIn} />
+      <Row wrap>
+        <Button
+          grow
+          variant="secondary"
+          icon={Navigation}
+          label={t('jobs.place.directions')}
+          onPress={() => showDirections(job)}
+        />
+        <Button grow label={label} {...arrive.state} onPress={checkIn} />
+      </Row>
     </>
   );
 }

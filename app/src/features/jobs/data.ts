@@ -12,11 +12,11 @@ export const useJob = (requestId: string | null) =>
   useRead(api.getJob, requestId ? { params: { requestId } } : null);
 
 /** A job with its matches: all of them for its customer, and their own for a helper. */
-export function useJobWithMatches(requestId: string) {
+export function useJobWithMatches(requestId: string, likelyMatchId?: string | null) {
   const refresh = useRefresh();
   const { data: job, error } = useJob(requestId);
   const all = useRead(listRequestMatches, job?.role === 'customer' ? { params: { requestId } } : null);
-  const own = useThread(job?.role === 'helper' ? job.matchId : null);
+  const own = useThread(job?.role === 'customer' ? null : (job?.matchId ?? likelyMatchId));
   // A booked job doesn't wait for them, so that its address opens offline.
   const matches = all.data ?? (own.data && [own.data]) ?? (job?.booking ? [] : undefined);
   return {

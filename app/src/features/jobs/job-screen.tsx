@@ -7,6 +7,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { Header } from '../../ui/header';
 import { Loaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
+import { LapsedOrders } from '../money/lapsed-orders';
 import { TransferNotice } from '../money/transfer-notice';
 import { useMarkRequestRead } from '../notifications/data';
 import { BookedJob } from './booked-job';
@@ -47,13 +48,14 @@ function JobDetail(props: JobProps) {
   const step = nextStep(job, matches, { transferSent: useTransferSent(job) });
   return (
     <Screen
-      header={<JobHeader job={job} step={step} />}
+      header={<JobHeader {...props} step={step} />}
       footer={footerOf(props, step)}
       onRefresh={() => refresh.request(job.id)}
     >
       <JobSummary job={job} step={step} />
       {job.role === 'customer' && <TransferNotice requestId={job.id} />}
       <Particulars {...props} />
+      {job.role === 'customer' && <LapsedOrders requestId={job.id} />}
       {step.turn && can(job.role, 'cancel', job.status) && <CancelRow key={job.status} job={job} />}
     </Screen>
   );
@@ -64,7 +66,7 @@ export function JobScreen({ navigation, route }: ScreenProps<'Job'>) {
   useMarkRequestRead(route.params.requestId);
   const header = <Header title={t('jobs.titles.job')} onBack={() => navigation.goBack()} />;
   return (
-    <Loaded query={useJobWithMatches(route.params.requestId)} header={header}>
+    <Loaded query={useJobWithMatches(route.params.requestId, route.params.matchId)} header={header}>
       {(loaded) => <JobDetail key={loaded.job.id} {...loaded} />}
     </Loaded>
   );

@@ -1,10 +1,10 @@
 import type { Job } from '@oddjobs/core/api/jobs';
 import { formatRupees } from '@oddjobs/core/money';
-import { use, useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Row, Stack } from '../../ui/layout';
-import { RevealContext } from '../../ui/scroller';
+import { useReveal } from '../../ui/scroller';
 import { CategoryStamp } from '../../ui/stamp';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
@@ -34,11 +34,8 @@ function JobHeading({ job }: { job: Job }) {
 
 /** The top of the screen, which comes back into view whenever the job moves on. */
 export function JobSummary({ job, step }: { job: Job; step: NextStep }) {
-  const reveal = use(RevealContext);
-  const top = useRef<View>(null);
-  useEffect(() => {
-    if (top.current) reveal?.(top.current);
-  }, [step.situation, reveal]);
+  const [top, reveal] = useReveal();
+  useEffect(reveal, [step.situation, reveal]);
 
   return (
     <View ref={top} collapsable={false} style={{ gap: space.lg }}>

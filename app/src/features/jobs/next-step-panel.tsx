@@ -9,7 +9,7 @@ import { Divider, Stack } from '../../ui/layout';
 import { Panel } from '../../ui/panel';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
-import { Fact } from './fact';
+import { Fact } from '../../ui/fact';
 import type { NextStep } from './next-step';
 import { useOtherName } from './other-person';
 import { PaymentStatus } from './payment-status';
@@ -30,7 +30,11 @@ export function useNextStepWords(job: Job, situation: NextStep['situation']) {
   const { t } = useTranslation();
   const when = useWhen();
   const proposal = job.booking?.proposal;
-  const facts = { name: useOtherName(job), when: proposal ? when.at(proposal.startsAt) : '' };
+  const facts = {
+    name: useOtherName(job),
+    when: proposal ? when.at(proposal.startsAt) : '',
+    code: job.booking?.doorCode ?? '',
+  };
   return { title: t(`jobs.next.${situation}.title`, facts), body: t(`jobs.next.${situation}.body`, facts) };
 }
 

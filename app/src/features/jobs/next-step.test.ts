@@ -26,7 +26,7 @@ test.each([
   ['Booked', 'awaitingArrival', 'helper', null, booked()],
   ['Booked', 'awaitingArrival', 'helper', null, booked({ proposal: { by: 'customer' } })],
   ['Booked', 'answerTime', 'customer', 'reschedule', booked({ proposal: { by: 'helper' } })],
-  ['Arrived', 'atTheDoor', 'helper', null, booked()],
+  ['Arrived', 'atTheDoor', 'customer', null, booked()],
   ['InProgress', 'beingDone', 'helper', 'complete', booked()],
   ['InProgress', 'checkWork', 'customer', 'complete', booked({ workDoneAt: 'noon' })],
   ['InProgress', 'disputed', 'operator', 'complete', booked({ dispute: { closedAt: null } })],

@@ -73,7 +73,7 @@ function situationOf(job: Job, matches: Match[]): [Situation, NextStep['turn']] 
       if (booking?.proposal?.by === otherRole(role)) return ['answerTime', role];
       return [byRole({ customer: 'awaitingArrival', helper: 'goToJob' }), 'helper'];
     case 'Arrived':
-      return [byRole({ customer: 'atTheDoor', helper: 'startWork' }), 'helper'];
+      return [byRole({ customer: 'atTheDoor', helper: 'startWork' }), role];
     case 'InProgress':
       return booking?.workDoneAt
         ? [byRole({ customer: 'checkWork', helper: 'awaitingCompletion' }), 'customer']

@@ -12,7 +12,7 @@ import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { HelperCard } from '../helpers/helper-card';
 import { ChatButton } from './chat-button';
-import { usePhoneApps } from './use-phone-apps';
+import { usePhoneApps } from '../../ui/use-phone-apps';
 
 function CustomerRow({ customer: { name, photoUrl } }: { customer: Person }) {
   const { t } = useTranslation();

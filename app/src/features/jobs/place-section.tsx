@@ -2,7 +2,6 @@ import type { Job } from '@oddjobs/core/api/jobs';
 import { can } from '@oddjobs/core/job-flow';
 import House from 'lucide-react-native/icons/house';
 import MapPinPen from 'lucide-react-native/icons/map-pin-pen';
-import Navigation from 'lucide-react-native/icons/navigation';
 import { metresBetween } from '@oddjobs/core/geo';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
@@ -11,8 +10,7 @@ import { useFormat } from '../../ui/format';
 import { Section } from '../../ui/section';
 import { useHelperSettings } from '../helpers/data';
 import { PlaceMap } from '../places/place-map';
-import { Fact } from './fact';
-import { usePhoneApps } from './use-phone-apps';
+import { Fact } from '../../ui/fact';
 
 function DistanceFromHome({ job }: { job: Job }) {
   const { t } = useTranslation();
@@ -27,19 +25,10 @@ function DistanceFromHome({ job }: { job: Job }) {
 export function PlaceSection({ job }: { job: Job }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { showDirections } = usePhoneApps();
   return (
     <Section title={t('jobs.place.title')}>
       {job.role === 'helper' && <DistanceFromHome job={job} />}
       <PlaceMap place={job} />
-      {job.role === 'helper' && job.addressText !== null && (
-        <Button
-          variant="secondary"
-          icon={Navigation}
-          label={t('jobs.place.directions')}
-          onPress={() => showDirections(job)}
-        />
-      )}
       {can(job.role, 'correctPin', job.status) && (
         <Button
           variant="secondary"

@@ -5,8 +5,8 @@ import { JobScreen } from './job-screen';
 
 declare module '../../navigation/routes' {
   interface RouteParams {
-    /** The request while it is Open, and the job from then on. */
-    Job: { requestId: string };
+    /** The request while it is Open, and the job from then on. A helper's `matchId` saves a round trip. */
+    Job: { requestId: string; matchId?: string | null };
     CorrectPin: { requestId: string };
     Dispute: { requestId: string };
   }

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
 import { useFormat } from '../../ui/format';
 import { otherPerson } from './other-person';
-import { directionsUrl, EMERGENCY_NUMBER, usePhoneApps } from './use-phone-apps';
+import { directionsUrl, EMERGENCY_NUMBER, usePhoneApps } from '../../ui/use-phone-apps';
 
 /** A live job lists these, and its header's menu has them too, so that nobody must scroll for help. */
 export function useSafetyActions(job: Job) {

@@ -1,7 +1,6 @@
 import { legalPages, type OperatorContact } from '@oddjobs/core/api/legal';
 import { wordLegalPage, wordOperatorContact } from '@oddjobs/core/texts/word-legal-page';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../device/device';
 import type { ScreenProps } from '../../navigation/routes';
 import { Header } from '../../ui/header';
 import { Row } from '../../ui/layout';
@@ -11,18 +10,17 @@ import { Loaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
 import { Divided, Section } from '../../ui/section';
 import { Skeleton } from '../../ui/skeleton';
-import { showToast } from '../../ui/toast';
+import { usePhoneApps } from '../../ui/use-phone-apps';
 import { useOperatorContact } from './data';
 import { LegalSection } from './legal-section';
 
 function ContactRows({ contact }: { contact: OperatorContact }) {
   const { t } = useTranslation();
-  const { openUrl } = useDevice();
-  const opening = (url: string) => () => openUrl(url).catch(() => showToast.error(t('profile.noAppForThis')));
+  const { open } = usePhoneApps();
   return (
     <Divided>
       {wordOperatorContact(t, contact).map(({ label, value, url }) => (
-        <ListRow key={label} title={value} subtitle={label} onPress={url ? opening(url) : undefined} />
+        <ListRow key={label} title={value} subtitle={label} onPress={url ? () => open(url) : undefined} />
       ))}
     </Divided>
   );

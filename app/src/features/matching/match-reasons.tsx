@@ -8,12 +8,14 @@ import { Text } from '../../ui/text';
 export function MatchReasons({ reasons, role }: { reasons: MatchReason[]; role: Role }) {
   const { t } = useTranslation();
   if (reasons.length === 0) return null;
+  // True of every match, so it is said only when there is nothing better.
+  const telling = reasons.filter((reason, index) => reason !== 'doesThisWork' || index === 0);
   return (
     <Stack>
-      <Text variant="label" tone="accent">
+      <Text variant="label" tone="inkSoft">
         {t(`matching.why.${role}.title`)}
       </Text>
-      <Text variant="small">{reasons.map((reason) => t(`matching.why.${role}.${reason}`)).join(' · ')}</Text>
+      <Text variant="small">{telling.map((reason) => t(`matching.why.${role}.${reason}`)).join(' · ')}</Text>
     </Stack>
   );
 }

@@ -13,7 +13,6 @@ import { useJob } from '../jobs/data';
 import { useMarkRequestRead } from '../notifications/data';
 import { useRequestMatches } from './data';
 import { MatchedHelpers } from './matched-helpers';
-import { Searching } from './searching';
 
 export function MatchingScreen({ navigation, route }: ScreenProps<'Matching'>) {
   const { t } = useTranslation();
@@ -43,9 +42,7 @@ export function MatchingScreen({ navigation, route }: ScreenProps<'Matching'>) {
       onRefresh={() => refresh.request(requestId)}
     >
       {status === 'Open' ? (
-        <Loaded query={matches} skeleton={<Searching onRetry={matches.refresh} />}>
-          {(known) => <MatchedHelpers matches={known} />}
-        </Loaded>
+        <Loaded query={matches}>{(known) => <MatchedHelpers matches={known} />}</Loaded>
       ) : (
         <EmptyState art={AllDoneArt} title={t('matching.ended')} message={t('matching.endedHint')} />
       )}

@@ -26,6 +26,9 @@ export const useWaysToPay = (orderId: string) => useRead(getWaysToPay, { params:
 export const useOpenTransfer = (requestId: string | undefined) =>
   useRead(getOpenTransfer, requestId ? { params: { requestId } } : null).data?.transfer;
 
+export const useLapsedOrders = (requestId: string) =>
+  useRead(getOpenTransfer, { params: { requestId } }).data?.lapsedOrders ?? [];
+
 export const useReceipt = (requestId: string) => useRead(getReceipt, { params: { requestId } });
 
 export const useEarnings = () => useRead(getEarnings);

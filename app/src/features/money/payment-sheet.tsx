@@ -12,7 +12,7 @@ import { PayOnline } from './pay-online';
 
 interface PaymentProps {
   order: Order;
-  /** Its offer ended while the sheet was open. */
+  /** Its offer has ended. */
   lapsed?: boolean;
   onClose: () => void;
 }
@@ -39,7 +39,7 @@ function WaysToPay({ order, lapsed, onClose }: PaymentProps) {
           return (
             <>
               <Notice announce tone="warn" title={t('errors.offerGone')} message={t('money.sheet.lapsed')} />
-              {byTransfer && <PayByTransfer order={order} account={null} claim={claim} onDone={onClose} />}
+              {transfer && <PayByTransfer order={order} account={null} claim={claim} onDone={onClose} />}
             </>
           );
         }
@@ -69,7 +69,11 @@ export function PaymentSheet({ order, lapsed, onClose, onPaid }: PaymentProps & 
   const { t } = useTranslation();
   const paid = useIsPaid(order, onPaid);
   return (
-    <Sheet visible title={t(`money.sheet.title.${order.kind}`)} onClose={paid ? onPaid : onClose}>
+    <Sheet
+      visible
+      title={t(`money.sheet.title.${lapsed ? 'lapsed' : order.kind}`)}
+      onClose={paid ? onPaid : onClose}
+    >
       {paid ? (
         <Notice announce tone="good" message={t('money.sheet.paid')} />
       ) : (

@@ -17,7 +17,7 @@ import { Divided, Section } from '../../ui/section';
 import { EmptyState } from '../../ui/states';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
-import { usePhoneApps } from '../jobs/use-phone-apps';
+import { usePhoneApps } from '../../ui/use-phone-apps';
 import { useReceipt, type Receipt } from './data';
 import { receiptText, wordReceipt } from './word-receipt';
 

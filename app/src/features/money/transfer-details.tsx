@@ -1,13 +1,12 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../device/device';
 import { Button } from '../../ui/button';
 import { Row, Stack } from '../../ui/layout';
 import { Divided } from '../../ui/section';
 import { Segmented } from '../../ui/segmented';
 import { Text } from '../../ui/text';
-import { showToast } from '../../ui/toast';
+import { usePhoneApps } from '../../ui/use-phone-apps';
 import { CopyRow } from './copy-row';
 import type { TransferAccount } from './data';
 import { QrCode } from './qr-code';
@@ -16,8 +15,8 @@ const methods = ['upi', 'bank'] as const;
 
 function UpiDetails({ id, link, payeeName }: { id: string; link: string; payeeName: string }) {
   const { t } = useTranslation();
-  const { openUrl } = useDevice();
-  const openApp = () => openUrl(link).catch(() => showToast.error(t('money.transfer.noUpiApp')));
+  const { open } = usePhoneApps();
+  const openApp = () => open(link, t('money.transfer.noUpiApp'));
   return (
     <>
       <Button variant="secondary" icon={ExternalLink} label={t('money.transfer.openApp')} onPress={openApp} />

@@ -12,7 +12,7 @@ export function useOpenNotification() {
 
   return ({ id, kind, requestId, matchId, readAt }: Notification) => {
     const openers: Record<Destination, () => unknown> = {
-      job: () => requestId && navigation.push('Job', { requestId }),
+      job: () => requestId && navigation.push('Job', { requestId, matchId }),
       chat: () => matchId && navigation.push('Chat', { matchId }),
       offer: () => matchId && navigation.push('OfferReview', { matchId }),
       receipt: () => requestId && navigation.push('Receipt', { requestId }),

@@ -20,7 +20,7 @@ export function useAwaitsTransfer(requestId: string | undefined, offerId: string
   return transfer?.claim.state === 'Checking' && transfer.offerId === offerId;
 }
 
-export const useMakeOffer = (matchId: string, requestId: string, options: WriteOptions) =>
+export const useMakeOffer = (matchId: string, requestId: string, options?: WriteOptions) =>
   useWrite(async ({ call, refresh, keyFor }, terms: Terms) => {
     await call(makeOffer, { params: { matchId }, body: { ...terms, key: keyFor(terms) } });
     await refresh.request(requestId);

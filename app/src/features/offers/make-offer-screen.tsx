@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Thread } from '@oddjobs/core/api/matching';
-import { lengths, limits } from '@oddjobs/core/limits';
+import { lengths } from '@oddjobs/core/limits';
 import { billFor, formatRupees } from '@oddjobs/core/money';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,31 +16,25 @@ import { FormField } from '../../ui/field';
 import { useFormat } from '../../ui/format';
 import { Header } from '../../ui/header';
 import { Loaded } from '../../ui/loaded';
-import { Bill } from '../../ui/money';
 import { Notice } from '../../ui/notice';
-import { Panel } from '../../ui/panel';
 import { Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
-import { showToast } from '../../ui/toast';
 import { useMakeOffer, useThread } from './data';
 import { StartTimeInput } from './start-time-input';
 import { activeOffer, canOffer, startingTerms, termsForm, typedPrice } from './terms';
 
 function WhoGetsWhat({ typed }: { typed: string }) {
   const { t } = useTranslation();
-  const { amountPaise, feePaise } = billFor(typedPrice.safeParse(typed).data ?? 0);
+  const { amountPaise, totalPaise } = billFor(typedPrice.safeParse(typed).data ?? 0);
   return (
-    <Panel>
-      <Bill
-        lines={[
-          { label: t('offers.make.youReceive'), paise: amountPaise },
-          { label: t('money.lines.fee', { percent: limits.feePercent }), paise: feePaise },
-        ]}
-        totalLabel={t('offers.make.customerPays')}
-      />
-    </Panel>
+    <Notice
+      tone="good"
+      icon={Wallet}
+      title={t('offers.make.youReceive', { amount: formatRupees(amountPaise) })}
+      message={t('offers.make.customerPays', { total: formatRupees(totalPaise) })}
+    />
   );
 }
 
@@ -60,10 +55,7 @@ function OfferForm({ thread, header }: { thread: Thread; header: ReactNode }) {
   const [sent, setSent] = useState(false);
   const send = useMakeOffer(thread.id, thread.requestId, {
     onError: showOnForm(form),
-    onDone() {
-      showToast.success(t('offers.make.sent'));
-      setSent(true);
-    },
+    onDone: () => setSent(true),
   });
   const submit = form.handleSubmit((terms) => send.run(terms));
 

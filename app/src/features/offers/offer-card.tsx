@@ -10,7 +10,6 @@ import { Money } from '../../ui/money';
 import { Panel } from '../../ui/panel';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
-import { showToast } from '../../ui/toast';
 import { CounterNotice } from './counter-notice';
 import { CustomerAnswers } from './customer-answers';
 import { useMakeOffer, type OfferOnRequest } from './data';
@@ -36,7 +35,7 @@ export function AcceptCounterButton({ offer, requestId }: OfferOnRequest) {
   const { t } = useTranslation();
   const { now } = useDevice();
   const { matchId, counterPaise } = offer;
-  const agree = useMakeOffer(matchId, requestId, { onDone: () => showToast.success(t('offers.make.sent')) });
+  const agree = useMakeOffer(matchId, requestId);
   if (counterPaise === null) return null;
   return (
     <Button

@@ -3,9 +3,9 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device';
+import { Fact } from '../../ui/fact';
 import { useFormat } from '../../ui/format';
-import { Icon } from '../../ui/icon';
-import { Row, Stack } from '../../ui/layout';
+import { Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { ifAhead } from './terms';
 
@@ -18,21 +18,13 @@ export function OfferFacts({ offer: { note, startsAt, expiresAt } }: { offer: Of
     <Stack gap="xs">
       {note ? <Text>{note}</Text> : null}
       {startsAt ? (
-        <Row>
-          <Icon icon={CalendarClock} size={16} />
-          <Text variant="small">
-            {t(ifAhead(startsAt, now) ? 'offers.starts' : 'offers.timePassed', {
-              when: format.dayAndTime(startsAt, now),
-            })}
-          </Text>
-        </Row>
+        <Fact icon={CalendarClock}>
+          {t(ifAhead(startsAt, now) ? 'offers.starts' : 'offers.timePassed', {
+            when: format.dayAndTime(startsAt, now),
+          })}
+        </Fact>
       ) : null}
-      <Row>
-        <Icon icon={Hourglass} size={16} tone="inkSoft" />
-        <Text variant="small" tone="inkSoft">
-          {t('offers.expires', { when: format.dayAndTime(expiresAt, now) })}
-        </Text>
-      </Row>
+      <Fact icon={Hourglass}>{t('offers.expires', { when: format.dayAndTime(expiresAt, now) })}</Fact>
     </Stack>
   );
 }

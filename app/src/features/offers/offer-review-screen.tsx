@@ -67,7 +67,7 @@ export function OfferReviewScreen({ navigation, route }: ScreenProps<'OfferRevie
         onPress: () => accept.run(offer.id),
       }
     : thread && {
-        label: t('offers.review.seeRequest'),
+        label: t('matching.viewRequest'),
         onPress: () => navigation.popTo('Job', { requestId: thread.requestId }),
       };
 

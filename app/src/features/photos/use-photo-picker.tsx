@@ -2,11 +2,13 @@ import type { CameraType } from 'expo-camera';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { limits } from '@oddjobs/core/limits';
 import { useDevice } from '../../device/device';
 import { letModalLeave } from '../../device/modal-turns';
 import { showToast } from '../../ui/toast';
 import { Camera } from './camera';
+
+/** What a 108-megapixel camera writes. The server's lower limit meets only the resized copy. */
+const MOST_PIXELS = 12_032 * 9024;
 
 interface Options {
   /** Gets each photo as a resized local JPEG. */
@@ -40,7 +42,7 @@ export function usePhotoPicker({ onPicked, facing = 'back', most = 1 }: Options)
     // Not every system's picker keeps to the limit.
     if (files.length > most) showToast.error(t('photos.tooMany', { count: most }));
     for (const { uri, width, height } of files.slice(0, most)) {
-      if (width * height > limits.photoPixels) showToast.error(t('errors.photoTooLarge'));
+      if (width * height > MOST_PIXELS) showToast.error(t('photos.tooLarge'));
       else await accept(uri);
     }
   }

@@ -2,14 +2,14 @@ import type { Place } from '@oddjobs/core/api/places';
 import type { Point } from '@oddjobs/core/geo';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapIcon from 'lucide-react-native/icons/map';
-import { use, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { useDevice } from '../../device/device';
 import { Button } from '../../ui/button';
 import { Row, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
-import { RevealContext } from '../../ui/scroller';
+import { useReveal } from '../../ui/scroller';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { MapFrame } from './map-frame';
@@ -38,8 +38,7 @@ interface LocationPickerProps {
 export function LocationPicker({ value, onChange, radiusKm }: LocationPickerProps) {
   const { t } = useTranslation();
   const hasMap = useDevice().Map !== null;
-  const reveal = use(RevealContext);
-  const frame = useRef<View>(null);
+  const [frame, reveal] = useReveal();
   const searchBox = useRef<TextInput>(null);
   const [view, setView] = useState<MapView | null>(value && { centre: value, scale: 'street' });
   const [chosen, setChosen] = useState<Place>();
@@ -52,7 +51,7 @@ export function LocationPicker({ value, onChange, radiusKm }: LocationPickerProp
   }
 
   // On a small screen the map would otherwise open out of sight.
-  const scrollHere = () => requestAnimationFrame(() => frame.current && reveal?.(frame.current));
+  const scrollHere = () => requestAnimationFrame(reveal);
 
   function showOwnPosition(point: Point) {
     showPin(point);

@@ -1,13 +1,13 @@
 import type { Place } from '@oddjobs/core/api/places';
 import type { Point } from '@oddjobs/core/geo';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { use, useRef, useState, type Ref } from 'react';
+import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View, type TextInput } from 'react-native';
 import { useDevice } from '../../device/device';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
-import { RevealContext } from '../../ui/scroller';
+import { useReveal } from '../../ui/scroller';
 import { Divided } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { TextBox } from '../../ui/text-box';
@@ -27,15 +27,14 @@ interface PlaceSearchProps {
 export function PlaceSearch({ ref, pin, onChoose, onNotFound }: PlaceSearchProps) {
   const { t } = useTranslation();
   const device = useDevice();
-  const reveal = use(RevealContext);
-  const frame = useRef<View>(null);
+  const [frame, reveal] = useReveal();
   const [typed, setTyped] = useState('');
   const [position, setPosition] = useState<Point | null>(null);
   const { places, searching, notFound } = usePlaceSearch(typed, pin ?? position, onNotFound);
 
   async function prepare() {
     // At the top of the screen, the suggestions have room above the keyboard.
-    if (frame.current) reveal?.(frame.current);
+    reveal();
     if (pin ?? position) return;
     const found = await device.locate({ ask: false });
     if (found.outcome === 'found') setPosition(found.point);

@@ -21,8 +21,8 @@ export interface DraftPhoto {
 interface Album {
   requestId: string;
   expiresAt: string;
-  /** Set before the first try at posting. */
-  submitted?: boolean;
+  /** The draft's `contentOf` at the last try at posting it. */
+  submitted?: string;
 }
 
 const { title, description, categoryId, photoUrls, addressText } = requestFields.shape;
@@ -70,15 +70,17 @@ export type Draft = z.input<ReturnType<typeof draftForm>>;
 type ReadyDraft = z.output<ReturnType<typeof draftForm>>;
 export type DraftForm = UseFormReturn<Draft, unknown, ReadyDraft>;
 
+export const contentOf = (draft: Draft) => JSON.stringify({ ...draft, album: null });
+
 export const draftPhoto = (uri: string): DraftPhoto => ({ key: crypto.randomUUID(), uri });
 
 /** Blank, or filled in from a job to book again. */
-export const newDraft = (past?: Job): Draft => ({
+export const newDraft = (past?: Job, categoryId = past?.categoryId): Draft => ({
   key: crypto.randomUUID(),
   album: null,
   title: past?.title ?? '',
   description: past?.description ?? '',
-  categoryId: past?.categoryId ?? '',
+  categoryId: categoryId ?? '',
   photos: [],
   location: past ? { lat: past.lat, lng: past.lng } : null,
   addressText: past?.addressText ?? '',

@@ -1,9 +1,10 @@
+import type { CategoryId } from '@oddjobs/core/categories';
 import type { Screens } from '../../navigation/routes';
 import { NewRequestScreen } from './new-request-screen';
 
 declare module '../../navigation/routes' {
   interface RouteParams {
-    NewRequest: { bookAgainFrom: string } | undefined;
+    NewRequest: { bookAgainFrom?: string; categoryId?: CategoryId } | undefined;
   }
 }
 

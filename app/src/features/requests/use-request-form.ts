@@ -2,16 +2,20 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { showOnForm } from '../../api/use-write';
 import { useDevice } from '../../device/device';
 import { useAppNavigation } from '../../navigation/routes';
 import { showToast } from '../../ui/toast';
 import { usePostRequest } from './data';
-import { draftForm, withoutUploads, type Draft } from './draft';
-import type { DraftStore } from './draft-store';
+import { contentOf, draftForm, withoutUploads } from './draft';
+import type { StartingDraft } from './use-starting-draft';
 
 /** A form that stores its draft on every change, until it is posted. */
-export function useRequestForm(draft: Draft, store: DraftStore, bookAgainFrom: string | undefined) {
+export function useRequestForm(
+  { draft, store, keepEdits }: StartingDraft,
+  bookAgainFrom: string | undefined,
+) {
   const { t } = useTranslation();
   const { now } = useDevice();
   const navigation = useAppNavigation();
@@ -23,8 +27,9 @@ export function useRequestForm(draft: Draft, store: DraftStore, bookAgainFrom: s
     [form, store],
   );
 
-  const post = usePostRequest({
-    onDone(requestId) {
+  const post = usePostRequest(form, {
+    onDone({ requestId, withoutEdits }) {
+      if (withoutEdits) return keepEdits(form.getValues(), requestId);
       void store.discard(form.getValues());
       if (navigation.isFocused()) navigation.replace('Matching', { requestId });
     },
@@ -39,8 +44,8 @@ export function useRequestForm(draft: Draft, store: DraftStore, bookAgainFrom: s
   });
 
   const submit = form.handleSubmit((ready) => {
-    form.setValue('album.submitted', true);
-    return post.run({ ...ready, bookAgainFrom });
+    Keyboard.dismiss();
+    return post.run({ ...ready, bookAgainFrom }, contentOf(form.getValues()));
   });
 
   return { form, submit, state: post.state, uploading: photos.some(({ url }) => !url) };

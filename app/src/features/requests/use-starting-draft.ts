@@ -1,31 +1,44 @@
-import { getJob, type Job } from '@oddjobs/core/api/jobs';
-import type { Client } from '@oddjobs/core/client';
+import type { Job } from '@oddjobs/core/api/jobs';
+import type { CategoryId } from '@oddjobs/core/categories';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useApi } from '../../api/connection';
 import { useDevice } from '../../device/device';
 import { useSessionStore } from '../../session/session';
+import { editedSinceSubmit, findPosted } from './data';
 import { newDraft, withoutUploads, type Draft } from './draft';
 import { draftStore } from './draft-store';
 
-/** A post whose answer was lost leaves its draft behind. Rewritten and sent, that would count as a repeat. */
-const wasPosted = async (call: Client, { album }: Draft) =>
-  album?.submitted && call(getJob, { params: { requestId: album.requestId } }).then(Boolean, () => false);
+interface Start {
+  draft: Draft;
+  restored: boolean;
+  /** The request that was posted from this draft before its latest edits. */
+  postedAs?: string;
+}
 
 /** The draft that the form opens with: the one that was left, or else a new one. */
-export function useStartingDraft(past: Job | undefined) {
+export function useStartingDraft(past: Job | undefined, categoryId: CategoryId | undefined) {
   const device = useDevice();
   const session = useSessionStore();
   const { call } = useApi();
   const [store] = useState(() => draftStore(device, session, past?.id));
-  const [start, setStart] = useState<{ draft: Draft; restored: boolean }>();
+  const [start, setStart] = useState<Start>();
 
   async function startAfresh(old: Draft | null) {
     if (old) await store.discard(old);
-    setStart({ draft: newDraft(past), restored: false });
+    setStart({ draft: newDraft(past, categoryId), restored: false });
+  }
+
+  /** Under its old key and id, the server would take the edited draft for a repeat. */
+  function keepEdits(edited: Draft, postedAs: string) {
+    const draft = { ...withoutUploads(edited), key: crypto.randomUUID() };
+    store.save(draft);
+    setStart({ draft, restored: true, postedAs });
   }
 
   const open = useEffectEvent(async (left: Draft | null) => {
-    if (!left || (await wasPosted(call, left))) return startAfresh(left);
+    if (!left) return startAfresh(null);
+    const posted = await findPosted(call, left).catch(() => undefined);
+    if (posted) return editedSinceSubmit(left) ? keepEdits(left, posted.id) : startAfresh(left);
     const wasSwept = left.album && new Date(left.album.expiresAt) <= device.now();
     setStart({ draft: wasSwept ? withoutUploads(left) : left, restored: true });
   });
@@ -39,5 +52,7 @@ export function useStartingDraft(past: Job | undefined) {
     [store],
   );
 
-  return start && { ...start, store, startAfresh };
+  return start && { ...start, store, startAfresh, keepEdits };
 }
+
+export type StartingDraft = NonNullable<ReturnType<typeof useStartingDraft>>;

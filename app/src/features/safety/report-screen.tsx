@@ -17,7 +17,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { RadioList } from '../../ui/toggles';
-import { EMERGENCY_NUMBER, usePhoneApps } from '../jobs/use-phone-apps';
+import { EMERGENCY_NUMBER, usePhoneApps } from '../../ui/use-phone-apps';
 import { useThread } from '../offers/data';
 import { useReport } from './data';
 import { ReportSent } from './report-sent';
@@ -60,7 +60,7 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>) {
         tone="warn"
         icon={Siren}
         message={t('safety.report.emergency')}
-        action={{ label: t('safety.report.call'), onPress: () => dial(EMERGENCY_NUMBER) }}
+        action={{ label: t('jobs.safety.emergency'), onPress: () => dial(EMERGENCY_NUMBER) }}
       />
       <Text tone="inkSoft">{t('safety.report.private')}</Text>
       <FormField control={form.control} name="reason" label={t('safety.report.reason')}>

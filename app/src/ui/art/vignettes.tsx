@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { diamond, dot, flower, repeat } from './motifs';
 import { MansHead } from './people';
 import { At, Fill, Line, Print, Shape, Tube } from './print';
@@ -9,10 +10,14 @@ const SCALLOP = (2 * Math.PI) / SCALLOPS;
 const ROSETTE = `M154 80${repeat(SCALLOPS, SCALLOP, SCALLOP, (angle) => `A14 14 0 0 1 ${80 + 74 * Math.cos(angle)} ${80 + 74 * Math.sin(angle)}`)}z`;
 
 function Vignette({ children }: { children: ReactNode }) {
+  // On a short phone the words under it must stay in sight.
+  const side = Math.min(160, useWindowDimensions().height / 5.5);
   return (
-    <Print width={160} height={160} swatch={ROSETTE}>
-      {children}
-    </Print>
+    <View style={{ width: side }}>
+      <Print width={160} height={160} swatch={ROSETTE}>
+        {children}
+      </Print>
+    </View>
   );
 }
 

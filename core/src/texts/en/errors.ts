@@ -6,7 +6,7 @@ export const errors = {
   notAPhoto: "That file isn't a photo we can read. Choose a JPEG, PNG or WebP",
   signInRequired: 'Please sign in again',
   paymentRefused: 'The payment was refused and you were not charged. Try again',
-  notAllowed: "That isn't yours to do on this job",
+  notAllowed: "You can't do that on this job",
   accountSuspended: 'This account is suspended. Contact us to find out why',
   notFound: "We couldn't find that. It may have been removed",
   outsideIndia: 'That position is outside India. Type the address of the job instead',

@@ -17,7 +17,7 @@ export const events = {
   offerDeclined: { title: '{{name}} declined your offer', body: 'You can offer again for “{{title}}”' },
   offerExpired: { title: 'An offer of {{amount}} expired', body: '“{{title}}” is still open' },
   notChosen: { title: 'Another helper was booked', body: 'Thank you for offering on “{{title}}”' },
-  booked: { title: 'Booked with {{name}}', body: '{{amount}} is held for “{{title}}”' },
+  booked: { title: 'Booked with {{name}}', body: '“{{title}}” for {{amount}}. The money is held' },
   pinMoved: {
     title: '{{name}} corrected the address',
     body: 'Check the map before you leave for “{{title}}”',
@@ -57,7 +57,7 @@ export const events = {
   tipped: { title: '{{name}} tipped you {{amount}}', body: 'For “{{title}}”' },
   reviewed: { title: '{{name}} left a review', body: 'See what they said about “{{title}}”' },
   disputeOpened: {
-    title: '{{name}} reported a problem',
+    title: '{{name}} opened a dispute',
     body: 'The money for “{{title}}” stays held while we look into it',
   },
   payoutSent: { title: '{{amount}} was paid out', body: 'It is on its way to your account' },

@@ -6,7 +6,6 @@ export const helpers = {
     title: 'Helper profile',
     about: 'About',
     since: 'Joined {{date}}',
-    chat: 'Chat',
     offered: 'Offer for your request',
   },
   wizard: {
@@ -67,6 +66,5 @@ export const helpers = {
     title: 'Helper settings',
     pause: 'Pause work',
     pauseHint: "You won't get new requests. Booked jobs carry on.",
-    viewProfile: 'See your public profile',
   },
 } as const;

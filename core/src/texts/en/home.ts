@@ -2,18 +2,21 @@ export const home = {
   greeting: 'Namaste, {{name}}',
   tagline: { customer: 'What needs doing today?', helper: 'Ready to lend a hand?' },
   requestHelp: 'Request help',
-  sections: { live: 'Active jobs', customer: 'Your requests', helper: 'Requests for you' },
+  sections: {
+    live: 'Active jobs',
+    customer: 'Your requests',
+    helper: 'Requests for you',
+    categories: 'Get help with',
+  },
   empty: {
     firstTime: 'No jobs yet, request your first assist.',
-    quiet: 'Nothing on just now',
+    quiet: 'No jobs right now',
     customer: 'Add a photo and your price, and we will find neighbours who can help.',
     helper: "Neighbours' requests will show here as soon as they are posted.",
   },
   counterpart: { customer: 'With {{name}}', helper: 'For {{name}}' },
   whatNext: '{{title}}. {{body}}',
   held: '{{amount}} held',
-  unread_one: '{{count}} new message',
-  unread_other: '{{count}} new messages',
   request: {
     searching: 'Looking for helpers',
     helpers_one: '{{count}} helper',
@@ -27,6 +30,7 @@ export const home = {
     offered: 'You offered {{amount}}',
     countered: '{{name}} suggests {{amount}}',
   },
+  owed: '{{amount}} is owed to you',
   nearbyHint: 'Neighbours who still need an offer',
   paused: { message: "Your work is paused, so you won't get new requests.", resume: 'Resume' },
   invitation: {

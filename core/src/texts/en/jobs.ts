@@ -18,7 +18,7 @@ export const jobs = {
     choosing: { title: 'Choose your helper', body: 'Compare the offers, then accept and fund one to book.' },
     transferSent: {
       title: 'Almost booked',
-      body: "You needn't do anything more. We'll tell you when your money is here.",
+      body: "There is nothing more to do. We'll tell you when your money is here.",
     },
     invited: {
       title: '{{name}} needs a hand',
@@ -36,8 +36,11 @@ export const jobs = {
     answerTime: { title: '{{name}} proposed another time', body: '{{when}}. Does that suit you?' },
     awaitingArrival: { title: '{{name}} is booked', body: "We'll tell you when they arrive." },
     goToJob: { title: 'The job is yours', body: "When you reach the address, tap “I've arrived”." },
-    atTheDoor: { title: '{{name}} has arrived', body: 'Ask for the door code before you let them in.' },
-    startWork: { title: 'Tell {{name}} the door code', body: 'Tap “Started” when you begin the work.' },
+    atTheDoor: { title: '{{name}} has arrived', body: 'Let them in if they say the door code, {{code}}.' },
+    startWork: {
+      title: 'Tell {{name}} the door code: {{code}}',
+      body: 'Tap “Started” when you begin the work.',
+    },
     beingDone: { title: '{{name}} is at work', body: 'When you are happy with the work, tap “Complete”.' },
     working: {
       title: 'You are on the job',
@@ -56,7 +59,7 @@ export const jobs = {
       body: "It won't complete by itself. We'll tell you both what we decide.",
     },
     toReview: { title: 'All done', body: 'Tell your neighbours how {{name}} did.' },
-    finished: { title: 'All done', body: 'Need a hand again? Start from this job.' },
+    finished: { title: 'All done', body: 'Need a hand again? You can book {{name}} once more.' },
     earned: { title: 'Job done', body: 'Thank you for helping a neighbour.' },
     cancelledByYou: { title: 'You cancelled this job', body: 'It will not go ahead.' },
     cancelledByOther: { title: '{{name}} cancelled this job', body: 'It will not go ahead.' },
@@ -112,11 +115,9 @@ export const jobs = {
     earnings: 'Earnings',
   },
   chat: 'Chat',
+  writeTo: 'Write to {{name}}',
   chatUnread: 'Chat · {{count}} new',
   call: 'Call',
-  cannotOpen: 'No app on this phone can open that',
-  cannotDial: "This phone couldn't start the call. Dial {{number}}",
-  cannotShare: "Sharing didn't open. Try again",
   roles: { customer: 'Customer', helper: 'Your helper' },
   offers: {
     title: 'Offers',
@@ -138,7 +139,7 @@ export const jobs = {
   },
   pin: {
     title: 'Correct the pin',
-    hint: `Move the pin by up to ${limits.pinCorrectionMetres / 1000} km, or mend the address.`,
+    hint: `Move the pin by up to ${limits.pinCorrectionMetres / 1000} km, or fix the address.`,
     saved: 'The address is corrected',
   },
   arrival: {
@@ -162,7 +163,7 @@ export const jobs = {
   },
   doorCode: {
     title: 'Door code',
-    customer: 'Open the door to this face and this code. Let {{name}} say it first.',
+    customer: 'Check the face, and let {{name}} say the code before you open the door.',
     helper: 'Say it at the door. {{name}} sees the same code, with your photo.',
   },
   safety: {

@@ -1,7 +1,7 @@
 export const money = {
   lines: { booking: "Helper's price", fee: 'Service fee ({{percent}}%)', tip: 'Tip', refund: 'Refund' },
   sheet: {
-    title: { booking: 'Pay and book', tip: 'Send your tip' },
+    title: { booking: 'Pay and book', tip: 'Send your tip', lapsed: 'Your payment' },
     promise: {
       booking: 'We hold this money, and the helper gets it once the job is complete.',
       tip: 'All of it goes to your helper. There is no fee on a tip.',
@@ -42,6 +42,10 @@ export const money = {
     referenceHint: "On your payment's receipt, as UTR or UPI transaction ID",
     send: 'Send reference',
     correct: 'Correct the reference',
+  },
+  lapsed: {
+    title: 'Sent {{total}} for an offer that has ended?',
+    hint: "Tell us the transfer's reference, and we'll send it back",
   },
   claim: {
     view: 'View payment',

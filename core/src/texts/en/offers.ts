@@ -20,8 +20,8 @@ export const offers = {
   make: {
     title: 'Make offer',
     budget: "The customer's budget is {{amount}}",
-    youReceive: 'You receive',
-    customerPays: 'The customer pays',
+    youReceive: 'You receive {{amount}}',
+    customerPays: 'The customer pays {{total}}, with the service fee',
     note: 'Note',
     noteExample: "What's included, and what you'll bring",
     time: 'When you can start',
@@ -33,7 +33,6 @@ export const offers = {
     replaces: 'This replaces your offer of {{amount}}.',
     lasts: 'An offer stays open for 48 hours. You can withdraw it until it is booked.',
     send: 'Send offer',
-    sent: 'Offer sent',
     closed: 'New requests near you will show on Home.',
   },
   counter: {
@@ -63,11 +62,9 @@ export const offers = {
     title: 'Review offer',
     accept: 'Accept & fund',
     heldTitle: 'Your money is held until the job is done',
-    held: 'The helper is paid when you tap Complete, or 72 hours after starting if you report no problem. Cancel before they arrive and all {{total}} comes back.',
+    held: 'The helper is paid when you tap “Complete”, or 72 hours after starting if you report no problem.\nCancel before they arrive and all {{total}} comes back.',
     none: 'No offer yet',
     noneNext: "We'll tell you as soon as there is one.",
     goneNext: 'See the request for where things stand.',
-    seeRequest: 'See request',
-    booked: 'Booked. Your money is held safely',
   },
 } as const;

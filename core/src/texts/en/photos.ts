@@ -7,6 +7,7 @@ export const photos = {
   flip: 'Flip camera',
   notTaken: "The photo wasn't taken. Try again",
   notKept: "The photo couldn't be saved. Free some space on your phone and try again",
+  tooLarge: 'That photo is too large. Choose one of up to 108 megapixels',
   tooMany_one: 'There was room for only {{count}} photo',
   tooMany_other: 'There was room for only {{count}} photos',
   uploading: 'Uploading photo',

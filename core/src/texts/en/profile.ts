@@ -12,7 +12,6 @@ export const profile = {
   helperSettingsHint: 'Categories, work area, payouts and pausing',
   publicProfile: 'My public profile',
   replayTutorial: 'Replay the tutorial',
-  noAppForThis: 'This phone has no app that opens that',
   download: { title: 'Download my data', busy: 'Gathering your data…' },
   details: {
     title: 'Edit details',

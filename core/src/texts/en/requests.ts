@@ -33,8 +33,12 @@ export const requests = {
     confirmMessage: 'What you wrote and the photos you added will be removed.',
     confirm: 'Discard draft',
   },
+  postedEarlier: {
+    title: 'Your request was posted before these changes',
+    message: 'To use the changes, cancel that request and then submit this one.',
+  },
   bookAgain: {
-    title: '{{name}} gets the first place',
+    title: "We'll ask {{name}} again",
     message: "If they are free and still do this work here, they'll be at the top of your matches.",
   },
 } as const;

@@ -10,7 +10,6 @@ export const safety = {
     },
     private: "Our team reads every report. We won't tell them who sent it.",
     emergency: 'In danger right now?',
-    call: 'Call 112',
     reason: 'What is wrong?',
     reasons: {
       unsafe: 'I feel unsafe',

@@ -30,6 +30,10 @@ export const ui = {
   hoursAgo_one: '{{count}} hour ago',
   hoursAgo_other: '{{count}} hours ago',
   underOneKm: 'Under 1 km',
+  dismiss: 'Dismiss',
+  cannotOpen: 'No app on this phone can open that',
+  cannotDial: "This phone couldn't start the call. Dial {{number}}",
+  cannotShare: "Sharing didn't open. Try again",
   discard: {
     title: 'Leave without saving?',
     message: 'What you wrote will be lost.',

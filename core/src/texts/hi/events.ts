@@ -2,7 +2,7 @@ import type { events as english } from '../en/events';
 import type { Translation } from '../languages';
 
 export const events: Translation<typeof english> = {
-  matched: { title: 'आपके पास नया काम', body: '{{name}} को “{{title}}” में मदद चाहिए, बजट {{amount}}' },
+  matched: { title: 'आपके आसपास नया काम', body: '{{name}} को “{{title}}” में मदद चाहिए, बजट {{amount}}' },
   helpersFound: { title: 'मददगार मिल गया', body: 'देखें कि “{{title}}” में कौन मदद कर सकता है' },
   message: {
     title_one: '{{name}} ने संदेश भेजा',
@@ -19,13 +19,13 @@ export const events: Translation<typeof english> = {
   offerDeclined: { title: '{{name}} ने आपका ऑफ़र नहीं माना', body: 'आप “{{title}}” के लिए फिर से ऑफ़र दे सकते हैं' },
   offerExpired: { title: '{{amount}} के ऑफ़र का समय निकल गया', body: '“{{title}}” अभी भी खुला है' },
   notChosen: { title: 'दूसरा मददगार बुक हो गया', body: '“{{title}}” पर ऑफ़र देने के लिए धन्यवाद' },
-  booked: { title: '{{name}} के साथ बुकिंग पक्की', body: '“{{title}}” के लिए {{amount}} सुरक्षित रखे हैं' },
+  booked: { title: '{{name}} के साथ बुकिंग पक्की', body: '“{{title}}” {{amount}} में तय हुआ। पैसे हमारे पास सुरक्षित हैं' },
   pinMoved: { title: '{{name}} ने पता ठीक किया', body: '“{{title}}” के लिए निकलने से पहले नक्शा देख लें' },
   timeProposed: { title: '{{name}} ने दूसरा समय सुझाया', body: '“{{title}}” के लिए हाँ या ना कहें' },
   timeAccepted: { title: '{{name}} ने नया समय मान लिया', body: '“{{title}}” का समय बदल गया है' },
   timeDeclined: { title: '{{name}} ने नया समय नहीं माना', body: '“{{title}}” पहले से तय समय पर ही रहेगा' },
   startsSoon: { title: 'एक घंटे के अंदर शुरू', body: '{{name}} के साथ “{{title}}”' },
-  arrived: { title: '{{name}} पहुँच गए हैं', body: '“{{title}}” का डोर कोड पूछें' },
+  arrived: { title: '{{name}} आपके पते पर हैं', body: '“{{title}}” का डोर कोड पूछें' },
   started: { title: '{{name}} ने काम शुरू कर दिया', body: '“{{title}}” हो जाने पर “पूरा हुआ” दबाएँ' },
   workDone: {
     title: '{{name}} के मुताबिक काम हो गया है',
@@ -52,7 +52,7 @@ export const events: Translation<typeof english> = {
   transferRejected: { title: 'आपका ट्रांसफ़र हमें नहीं मिला', body: '“{{title}}” का रेफ़रेंस जाँचकर फिर से भेजें' },
   tipped: { title: '{{name}} ने आपको {{amount}} की टिप दी', body: '“{{title}}” के लिए' },
   reviewed: { title: '{{name}} ने रिव्यू लिखा', body: 'देखें कि उन्होंने “{{title}}” के बारे में क्या कहा' },
-  disputeOpened: { title: '{{name}} ने समस्या बताई है', body: 'जाँच होने तक “{{title}}” के पैसे सुरक्षित रखे रहेंगे' },
+  disputeOpened: { title: '{{name}} ने विवाद दर्ज किया', body: 'जाँच होने तक “{{title}}” के पैसे सुरक्षित रखे रहेंगे' },
   payoutSent: { title: '{{amount}} भेज दिए गए', body: 'पैसे आपके खाते में पहुँच रहे हैं' },
   payoutFailed: {
     title: '{{amount}} नहीं भेजे जा सके',

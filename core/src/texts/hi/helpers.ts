@@ -8,14 +8,13 @@ export const helpers: Translation<typeof english> = {
   profile: {
     title: 'मददगार की प्रोफ़ाइल',
     about: 'परिचय',
-    since: '{{date}} को जुड़े',
-    chat: 'चैट',
+    since: '{{date}} से सदस्य',
     offered: 'आपके अनुरोध पर ऑफ़र',
   },
   wizard: {
     title: 'मददगार बनें',
     later: 'बाद में पूरा करें',
-    finish: 'मदद शुरू करें',
+    finish: 'काम लेना शुरू करें',
     done: 'मददगार मोड चालू है। आसपास काम आते ही हम बताएँगे',
   },
   about: {
@@ -25,13 +24,13 @@ export const helpers: Translation<typeof english> = {
     summary: 'ग्राहक सबसे पहले यही देखते हैं',
     photo: 'प्रोफ़ाइल फ़ोटो',
     bio: 'आपके बारे में',
-    bioExample: 'आप किस काम में माहिर हैं? कौन-सी भाषाएँ बोलते हैं?',
+    bioExample: 'आप किस काम में माहिर हैं? कौन-सी भाषाएँ आती हैं?',
     adult: 'मेरी उम्र {{years}} साल या उससे ज़्यादा है',
   },
   categories: {
     name: 'काम के प्रकार',
-    title: 'आप कौन-से काम कर सकते हैं?',
-    intro: 'जो-जो काम करते हैं, सब चुनें। आपको सिर्फ़ इन्हीं के अनुरोध मिलेंगे।',
+    title: 'आपको कौन-से काम आते हैं?',
+    intro: 'जो-जो काम आते हों, सब चुनें। आपको सिर्फ़ इन्हीं के अनुरोध मिलेंगे।',
     examples: {
       events: 'सजावट, परोसना, समेटना',
       yard: 'बगीचा, छत, गमले',
@@ -44,10 +43,10 @@ export const helpers: Translation<typeof english> = {
   },
   area: {
     name: 'काम का इलाका',
-    title: 'आप कहाँ काम करेंगे?',
+    title: 'आपको काम कहाँ चाहिए?',
     intro: 'हम सिर्फ़ आपका मोहल्ला सेव करते हैं। दूसरों को बस काम से आपकी दूरी दिखती है।',
     home: 'घर का इलाका',
-    radius: 'कितनी दूर तक जाएँगे',
+    radius: 'घर से कितनी दूर तक',
     summary: '{{area}} से {{km}} किमी तक',
   },
   payout: {
@@ -68,8 +67,7 @@ export const helpers: Translation<typeof english> = {
   },
   settings: {
     title: 'मददगार सेटिंग',
-    pause: 'काम रोकें',
+    pause: 'नए काम रोकें',
     pauseHint: 'नए अनुरोध नहीं आएँगे। बुक हुए काम चलते रहेंगे।',
-    viewProfile: 'अपनी प्रोफ़ाइल देखें',
   },
 };

@@ -3,11 +3,16 @@ import type { Translation } from '../languages';
 
 export const home: Translation<typeof english> = {
   greeting: 'नमस्ते, {{name}}',
-  tagline: { customer: 'आज कौन-सा काम कराना है?', helper: 'हाथ बँटाने को तैयार हैं?' },
+  tagline: { customer: 'आज क्या काम कराना है?', helper: 'हाथ बँटाने को तैयार हैं?' },
   requestHelp: 'मदद माँगें',
-  sections: { live: 'चालू काम', customer: 'आपके अनुरोध', helper: 'आपके लिए अनुरोध' },
+  sections: {
+    live: 'चालू काम',
+    customer: 'आपके अनुरोध',
+    helper: 'आपके लिए अनुरोध',
+    categories: 'इन कामों में मदद लें',
+  },
   empty: {
-    firstTime: 'अभी कोई काम नहीं, पहली बार मदद माँगें।',
+    firstTime: 'अभी कोई काम नहीं। मदद माँगकर देखें।',
     quiet: 'अभी कोई काम चालू नहीं',
     customer: 'फ़ोटो और अपना दाम डालें, हम मदद करने वाले पड़ोसी ढूँढ देंगे।',
     helper: 'पड़ोसियों के अनुरोध आते ही यहाँ दिखेंगे।',
@@ -15,8 +20,6 @@ export const home: Translation<typeof english> = {
   counterpart: { customer: '{{name}} के साथ', helper: '{{name}} के लिए' },
   whatNext: '{{title}}। {{body}}',
   held: '{{amount}} सुरक्षित',
-  unread_one: '{{count}} नया संदेश',
-  unread_other: '{{count}} नए संदेश',
   request: {
     searching: 'मददगार ढूँढ रहे हैं',
     helpers_one: '{{count}} मददगार',
@@ -30,11 +33,12 @@ export const home: Translation<typeof english> = {
     offered: 'आपका ऑफ़र {{amount}}',
     countered: '{{name}} ने {{amount}} सुझाए',
   },
+  owed: 'आपके {{amount}} मिलने बाकी हैं',
   nearbyHint: 'पड़ोसी जिन्हें अभी ऑफ़र नहीं मिला',
   paused: { message: 'आपका काम रुका हुआ है, इसलिए नए अनुरोध नहीं आएँगे।', resume: 'फिर शुरू करें' },
   invitation: {
     hint: 'घर के पास कमाएँ। पूरा दाम और हर टिप आपकी',
-    resume: 'मददगार बनना पूरा करें',
+    resume: 'अपनी मददगार प्रोफ़ाइल पूरी करें',
     progress: '{{total}} में से {{done}} चरण पूरे',
   },
   past: {

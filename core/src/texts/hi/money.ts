@@ -4,7 +4,7 @@ import type { Translation } from '../languages';
 export const money: Translation<typeof english> = {
   lines: { booking: 'मददगार का दाम', fee: 'सेवा शुल्क ({{percent}}%)', tip: 'टिप', refund: 'रिफ़ंड' },
   sheet: {
-    title: { booking: 'पैसे देकर बुक करें', tip: 'टिप भेजें' },
+    title: { booking: 'पैसे देकर बुक करें', tip: 'टिप भेजें', lapsed: 'आपका भुगतान' },
     promise: {
       booking: 'ये पैसे हमारे पास सुरक्षित रहेंगे और काम पूरा होने पर मददगार को मिलेंगे।',
       tip: 'पूरी टिप मददगार को मिलेगी। टिप पर कोई शुल्क नहीं है।',
@@ -12,7 +12,7 @@ export const money: Translation<typeof english> = {
     onlineInstead: 'ऑनलाइन भुगतान करें',
     transferInstead: 'ट्रांसफ़र से भुगतान करें',
     unavailable: 'आपके पैसे नहीं कटे हैं। कृपया बाद में आएँ।',
-    lapsed: 'इसके लिए पैसे न दें। जो पैसे दे चुके हैं, वे आपको वापस मिलेंगे।',
+    lapsed: 'इसके लिए पैसे न दें। दिए हुए पैसे आपको वापस मिलेंगे।',
     paid: 'भुगतान मिल गया',
   },
   online: {
@@ -27,7 +27,7 @@ export const money: Translation<typeof english> = {
   transfer: {
     sendMoney: '1. ठीक {{total}} भेजें',
     tellUs: '2. हमें उसका रेफ़रेंस बताएँ',
-    alreadySent: 'पैसे भेज चुके हैं?',
+    alreadySent: 'पैसे पहले ही भेज दिए?',
     method: 'पैसे कैसे भेजें',
     methods: { upi: 'UPI', bank: 'बैंक ट्रांसफ़र' },
     overUpiLimit: 'यह रकम UPI की सीमा से ज़्यादा है, इसलिए इसे अपने बैंक से भेजें।',
@@ -46,6 +46,7 @@ export const money: Translation<typeof english> = {
     send: 'रेफ़रेंस भेजें',
     correct: 'रेफ़रेंस ठीक करें',
   },
+  lapsed: { title: 'बंद हो चुके ऑफ़र के लिए {{total}} भेजे थे?', hint: 'ट्रांसफ़र का रेफ़रेंस बताएँ, हम पैसे लौटा देंगे' },
   claim: {
     view: 'भुगतान देखें',
     Checking: {
@@ -88,7 +89,7 @@ export const money: Translation<typeof english> = {
   },
   earnings: {
     title: 'कमाई',
-    states: { held: 'सुरक्षित रखे', owed: 'मिलने बाकी', paid: 'मिल चुके' },
+    states: { held: 'सुरक्षित', owed: 'मिलने बाकी', paid: 'मिल चुके' },
     meanings: {
       held: 'बुक हुए काम पूरे होने पर आपके होंगे',
       owed: 'अगले भुगतान में आपके खाते में आएँगे',

@@ -3,7 +3,7 @@ import type { Translation } from '../languages';
 
 export const places: Translation<typeof english> = {
   useMyLocation: 'मेरी लोकेशन लें',
-  placePin: 'पिन लगाएँ',
+  placePin: 'नक्शे पर चुनें',
   search: 'पता खोजें',
   searchHint: 'इलाका, शहर या पिन कोड',
   searching: 'खोज रहे हैं…',
@@ -17,7 +17,7 @@ export const places: Translation<typeof english> = {
   pinPlaced: 'जगह चुन ली गई',
   areaOnly: 'पूरा पता तभी दिखता है जब काम बुक हो',
   position: {
-    denied: 'Odd Jobs को आपकी लोकेशन की अनुमति नहीं है। पता लिखकर खोजें।',
+    denied: 'Odd Jobs को आपकी लोकेशन की इजाज़त नहीं है। पता लिखकर खोजें।',
     approximate:
       'Odd Jobs को आपकी लोकेशन का सिर्फ़ अंदाज़ा मिल रहा है। फ़ोन की सेटिंग में सटीक लोकेशन चालू करें, या पता लिखें।',
     unavailable: 'फ़ोन को आपकी लोकेशन नहीं मिली। लोकेशन चालू करें, या पता लिखें।',

@@ -21,7 +21,7 @@ export const problems: Translation<typeof english> = {
   resetCodeFormat: `ईमेल में आए ${limits.resetCodeDigits} अंक लिखें`,
   resetCodeWrong: 'यह कोड गलत है या इसका समय निकल गया है। जाँच लें, या नया कोड मँगाएँ',
   birthdayInvalid: 'सही तारीख लिखें, साल चार अंकों में',
-  birthdayInFuture: 'जन्मदिन आगे की तारीख नहीं हो सकता',
+  birthdayInFuture: 'जन्मतिथि आगे की तारीख नहीं हो सकती',
   tooYoung: `आपकी उम्र कम से कम ${limits.adultYears} साल होनी चाहिए`,
   adultUnconfirmed: `पुष्टि करें कि आपकी उम्र ${limits.adultYears} साल या उससे ज़्यादा है`,
   bioRequired: 'पड़ोसियों को अपने बारे में थोड़ा बताएँ',

@@ -13,9 +13,8 @@ export const profile: Translation<typeof english> = {
     },
   },
   helperSettingsHint: 'काम के प्रकार, इलाका, भुगतान खाता और काम रोकना',
-  publicProfile: 'मेरी सार्वजनिक प्रोफ़ाइल',
+  publicProfile: 'ग्राहकों को दिखने वाली प्रोफ़ाइल',
   replayTutorial: 'ट्यूटोरियल फिर से देखें',
-  noAppForThis: 'इस फ़ोन में इसे खोलने वाला कोई ऐप नहीं है',
   download: { title: 'मेरा डेटा डाउनलोड करें', busy: 'आपका डेटा इकट्ठा हो रहा है…' },
   details: {
     title: 'जानकारी बदलें',

@@ -4,8 +4,8 @@ import type { Translation } from '../languages';
 export const shell: Translation<typeof english> = {
   tabs: { Home: 'होम', PastJobs: 'पिछले काम', Notifications: 'सूचनाएँ', Profile: 'प्रोफ़ाइल' },
   unreadNotifications: 'सूचनाएँ, {{unread}} नई',
-  offline: 'आप ऑफ़लाइन हैं। पढ़ सकते हैं, पर भेज नहीं सकते',
-  pushChannel: 'काम और मैसेज',
+  offline: 'इंटरनेट नहीं है। अभी कुछ नहीं जाएगा',
+  pushChannel: 'काम और संदेश',
   crash: {
     title: 'कुछ गड़बड़ हो गई',
     message: 'ऐप में कोई दिक्कत आ गई। आपके काम और पैसों पर इसका कोई असर नहीं है।',

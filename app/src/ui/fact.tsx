@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { Icon, type IconGlyph } from '../../ui/icon';
-import { Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { Icon, type IconGlyph } from './icon';
+import { Row } from './layout';
+import { Text } from './text';
 
 export function Fact({ icon, children }: { icon: IconGlyph; children: string }) {
   return (

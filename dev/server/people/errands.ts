@@ -53,7 +53,10 @@ export const post = async (customer: Caller, details: RequestDetails) =>
 export const offer = (helper: Caller, matchId: string, terms: Omit<Input<typeof makeOffer>['body'], 'key'>) =>
   helper.call(makeOffer, { params: { matchId }, body: { key: randomUUID(), ...terms } });
 
+export const accept = (customer: Caller, offerId: string) =>
+  customer.call(createBookingOrder, { params: { offerId }, body: { key: randomUUID() } });
+
 export async function fund(customer: Caller, offerId: string) {
-  const order = await customer.call(createBookingOrder, { params: { offerId }, body: { key: randomUUID() } });
+  const order = await accept(customer, offerId);
   return customer.call(confirmOrder, { params: { orderId: order.id } });
 }

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { plainError } from '@oddjobs/server/platform/plain-error';
 import pg from 'pg';
 
 const nameOf = (url: string) => decodeURIComponent(new URL(url).pathname.slice(1));
@@ -6,16 +7,12 @@ const nameOf = (url: string) => decodeURIComponent(new URL(url).pathname.slice(1
 export const sibling = (url: string, name: string) =>
   Object.assign(new URL(url), { pathname: `/${name}` }).href;
 
-/** Says what to do about it in two lines, with no stack. */
-class DatabaseUnreachable extends Error {
-  constructor(url: string, cause: NodeJS.ErrnoException) {
-    const shown = Object.assign(new URL(url), { password: '' }).href;
-    super(
-      `Couldn't use PostgreSQL at ${shown} (${cause.message || cause.code}).\n` +
-        'Start it, or set DATABASE_URL=postgres://user:password@host:5432/oddjobs_dev in the environment or in .env.',
-    );
-    this.stack = this.message;
-  }
+function unreachable(url: string, cause: NodeJS.ErrnoException) {
+  const shown = Object.assign(new URL(url), { password: '' }).href;
+  return plainError(
+    `Couldn't use PostgreSQL at ${shown} (${cause.message || cause.code}).\n` +
+      'Start it, or set DATABASE_URL=postgres://user:password@host:5432/oddjobs_dev in the environment or in .env.',
+  );
 }
 
 export async function administer(url: string, statement: string, values?: string[]) {
@@ -27,7 +24,7 @@ export async function administer(url: string, statement: string, values?: string
     await client.connect();
     return await client.query(statement, values);
   } catch (error) {
-    throw new DatabaseUnreachable(url, error as Error);
+    throw unreachable(url, error as Error);
   } finally {
     await client.end();
   }

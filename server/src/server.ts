@@ -23,6 +23,7 @@ import { createRoute } from './platform/http/api';
 import { serveHealth } from './platform/http/health';
 import { createHttpServer } from './platform/http/http-server';
 import { serveMetrics } from './platform/http/metrics';
+import { serveStaticFiles } from './platform/http/static-files';
 import { withSafeErrors } from './platform/log';
 import { createNudge } from './platform/queue';
 import { createRateLimits } from './platform/rate-limits';
@@ -88,6 +89,7 @@ export async function buildServer({ database, http: httpSettings, sweepsEachMinu
     admitPublicWrite: (address) => rates.count('publicWritesByAddress', address),
   });
   serveHealth(http, db, httpSettings.drainMs);
+  serveStaticFiles(http);
   if (httpSettings.metricsToken) serveMetrics(http, pool, httpSettings.metricsToken);
   for (const feature of features) feature.routes?.(route, context, http);
 

@@ -32,6 +32,6 @@ export function createFakePaymentGateway() {
   return gateway;
 }
 
-/** Refunds that always arrive. Not the default, since the minute's sweep would send one in the middle of a test. */
+/** Refunds that always arrive. Not the default, so that a test can move the clock and still find one due. */
 export const sendFakeRefund: PaymentGateway['sendRefund'] = ({ id }) =>
   Promise.resolve({ state: 'Paid', reference: id });

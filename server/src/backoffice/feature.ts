@@ -21,7 +21,6 @@ import { auditPage } from './records/audit-page';
 import { crashesPage } from './records/crashes-page';
 import { reportPage } from './reports/report-page';
 import { searchPage } from './search/search-page';
-import { serveStaticFiles } from './static-files';
 import { queuePages } from './today/queue-pages';
 import { todayPage } from './today/today-page';
 import { foldTallies } from './today/trends';
@@ -75,7 +74,6 @@ async function serve(http: FastifyInstance, context: Context) {
 
 export const backOffice: Feature = {
   routes(_route, context, http) {
-    serveStaticFiles(http);
     // In a scope of its own, so that its cookies, forms and error pages never touch the API.
     void http.register((scope) => serve(scope, context));
   },

@@ -3,9 +3,9 @@ import { id } from '@oddjobs/core/fields/common';
 import { pageQuery, type PageQuery } from '@oddjobs/core/fields/page';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { VNode } from 'preact';
-import { render } from 'preact-render-to-string';
 import * as z from 'zod';
 import type { Context } from '../context';
+import { sendHtml } from '../platform/http/html';
 import { perform, read, type Action, type Typed } from './action';
 import { explain, type Refusal } from './refusal';
 import { VisitContext } from './ui/visit';
@@ -38,10 +38,10 @@ export function sendPage(
 ) {
   const { operator, url, query, body } = reply.request;
   const visit = { ...outcome, operator, path: pathOf(url), query: typedIn(query), typed: typedIn(body) };
-  return reply
-    .code(outcome.refusal?.status ?? 200)
-    .type('text/html; charset=utf-8')
-    .send(`<!doctype html>${render(<VisitContext value={visit}>{page}</VisitContext>)}`);
+  return sendHtml(
+    reply.code(outcome.refusal?.status ?? 200),
+    <VisitContext value={visit}>{page}</VisitContext>,
+  );
 }
 
 const pathOf = (url: string) => url.replace(/\?.*/s, '');

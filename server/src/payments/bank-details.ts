@@ -5,7 +5,7 @@ import type { InTransaction } from '../platform/transaction';
 export const UPI_LIMIT_PAISE = 1_00_000_00;
 
 /** A transaction that can also seal bank details. */
-export type Books = InTransaction & { cipher: Cipher };
+export type SealingTx = InTransaction & { cipher: Cipher };
 
 export const sealBankDetails = (cipher: Cipher, details: BankDetails) => cipher.seal(JSON.stringify(details));
 
@@ -24,7 +24,10 @@ export interface NewPayoutAccount {
   details: BankDetails;
 }
 
-export const createPayoutAccount = ({ db, cipher, now }: Books, { details, ...owner }: NewPayoutAccount) =>
+export const createPayoutAccount = (
+  { db, cipher, now }: SealingTx,
+  { details, ...owner }: NewPayoutAccount,
+) =>
   db
     .insertInto('payoutAccounts')
     .values({

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { sql, type Expression } from 'kysely';
 import type { Database } from '../platform/database/database';
 import type { LedgerAccount, LedgerKind } from '../platform/database/tables';
@@ -19,7 +20,7 @@ interface Posting {
 }
 
 function entriesOf({ from, to }: Posting) {
-  const totalPaise = to.reduce((sum, entry) => sum + entry.amountPaise, 0);
+  const totalPaise = sumBy(to, (entry) => entry.amountPaise);
   return [{ ...from, amountPaise: -totalPaise }, ...to].filter((entry) => entry.amountPaise !== 0);
 }
 

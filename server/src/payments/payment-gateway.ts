@@ -1,7 +1,7 @@
 import type { Logger } from 'pino';
 import type { Clock } from '../platform/clock';
 import type { Database } from '../platform/database/database';
-import type { Books, NewPayoutAccount } from './bank-details';
+import type { SealingTx, NewPayoutAccount } from './bank-details';
 import type { NewOrder, Order } from './orders';
 import type { OnlineRefund, PayoutOutcome } from './payouts';
 import type { Razorpay } from './razorpay';
@@ -34,14 +34,14 @@ export interface PaymentGateway {
   transferAccount?: TransferAccount;
   /** Present where online payments go by Payment Links, which must then be followed. */
   razorpay?: Razorpay;
-  createOrder(tx: Books, order: NewOrder): Promise<Order>;
+  createOrder(tx: SealingTx, order: NewOrder): Promise<Order>;
   /** Asks the outside world for an order's money. It may be slow, so it runs outside any transaction. */
   confirmPayment(context: Surroundings, order: Order): Promise<Confirmation>;
-  hold(tx: Books, order: Order): Promise<Order>;
+  hold(tx: SealingTx, order: Order): Promise<Order>;
   /** Pays the helper the order's amount, or after a split a share of it. */
-  release(tx: Books, order: Order, sharePaise?: number): Promise<Order>;
-  refund(tx: Books, order: Order): Promise<Order>;
+  release(tx: SealingTx, order: Order, sharePaise?: number): Promise<Order>;
+  refund(tx: SealingTx, order: Order): Promise<Order>;
   /** Sends money back through the provider, outside any transaction. A repeat only asks how that is going. */
   sendRefund?: (refund: OnlineRefund) => Promise<PayoutOutcome | { state: 'Sending' }>;
-  createPayoutAccount(tx: Books, account: NewPayoutAccount): Promise<{ id: string }>;
+  createPayoutAccount(tx: SealingTx, account: NewPayoutAccount): Promise<{ id: string }>;
 }

@@ -1,5 +1,5 @@
 import type { BankDetails } from '@oddjobs/core/fields/bank';
-import { sealBankDetails, type Books } from './bank-details';
+import { sealBankDetails, type SealingTx } from './bank-details';
 import { post } from './ledger';
 import type { Order } from './orders';
 
@@ -14,7 +14,7 @@ export interface Receipt {
 }
 
 /** Enters money in the books, and gives nothing if its reference is there already. */
-export async function recordReceipt(tx: Books, order: Order, { payer, ...receipt }: Receipt) {
+export async function recordReceipt(tx: SealingTx, order: Order, { payer, ...receipt }: Receipt) {
   const payerEncrypted = payer && sealBankDetails(tx.cipher, payer);
   const recorded = await tx.db
     .insertInto('receipts')
@@ -35,7 +35,7 @@ export async function recordReceipt(tx: Books, order: Order, { payer, ...receipt
 }
 
 /** Marks money that its order cannot use as due back the way it came. */
-export const returnReceipt = (tx: Books, order: Order, receipt: { id: string; amountPaise: number }) =>
+export const returnReceipt = (tx: SealingTx, order: Order, receipt: { id: string; amountPaise: number }) =>
   post(tx, {
     kind: 'return',
     subjectId: receipt.id,

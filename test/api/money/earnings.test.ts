@@ -3,9 +3,10 @@ import { getEarnings, listJobEarnings } from '@oddjobs/core/api/money';
 import { confirmOrder } from '@oddjobs/core/api/payments';
 import { markFailed, markPaid } from '@oddjobs/server/features/money/batches';
 import { expect, test } from 'vitest';
+import { DAY, MINUTE } from '../../support/checks';
 import { jobAt } from '../../support/scenes';
 import { serverForFile } from '../../support/server-for-file';
-import { aboutOrder, batchRowOf, DAY, MINUTE, operate, orderTip, settleJob } from './money-scenes';
+import { aboutOrder, batchRowOf, operate, orderTip, settleJob } from './money-scenes';
 
 const server = await serverForFile();
 

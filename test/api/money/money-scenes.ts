@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { claimTransfer } from '@oddjobs/core/api/money';
-import { listNotifications } from '@oddjobs/core/api/notifications';
 import { createBookingOrder, createTipOrder } from '@oddjobs/core/api/payments';
 import { advance } from '@oddjobs/server/features/jobs/advance';
 import { readBatch, startBatch } from '@oddjobs/server/features/money/batches';
@@ -9,9 +8,6 @@ import { recordStatementLine } from '@oddjobs/server/features/money/transfers';
 import { lockRequest } from '@oddjobs/server/features/requests/request';
 import { transact } from '@oddjobs/server/platform/transaction';
 import { jobAt } from '../../support/scenes';
-
-export const MINUTE = 60_000;
-export const DAY = 24 * 60 * MINUTE;
 
 export const payer = {
   method: 'bank',
@@ -69,6 +65,3 @@ export async function batchRowOf(server, person) {
   const batch = await operate(server, startBatch, randomUUID());
   return batch && (await readBatch(server.context, batch.id)).rows.find(({ userId }) => userId === person.id);
 }
-
-export const noticesOf = async (person, kind) =>
-  (await person.call(listNotifications, { query: {} })).items.filter((notice) => notice.kind === kind);

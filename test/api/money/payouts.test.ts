@@ -16,12 +16,11 @@ import { listDue, sumDue } from '@oddjobs/server/features/money/due';
 import { retryRefund } from '@oddjobs/server/features/money/stuck-refunds';
 import { parse } from 'csv-parse/sync';
 import { beforeEach, expect, test } from 'vitest';
+import { DAY, notices } from '../../support/checks';
 import { jobAt, PASSWORD } from '../../support/scenes';
 import { serverForFile } from '../../support/server-for-file';
 import {
   batchRowOf,
-  DAY,
-  noticesOf,
   operate,
   orderedJob,
   payByTransfer,
@@ -75,7 +74,7 @@ test('a row keeps its destination, is due again if it fails or bounces, and is p
   await expect(operate(server, markBounced, row.id, 'Returned')).rejects.toThrow('wrongState');
   await operate(server, markFailed, row.id, 'No such UPI id');
   await expect(operate(server, markPaid, row.id, 'N1')).rejects.toThrow('wrongState');
-  expect(await noticesOf(helper, 'payoutFailed')).toMatchObject([
+  expect(await notices(helper, 'payoutFailed')).toMatchObject([
     { amountPaise: 500_00, note: 'No such UPI id' },
   ]);
 
@@ -83,7 +82,7 @@ test('a row keeps its destination, is due again if it fails or bounces, and is p
   expect(retry).toMatchObject({ amountPaise: 500_00, destination: 'HDFC ••••2345' });
   await Promise.allSettled(['N2', 'N3'].map((reference) => operate(server, markPaid, retry.id, reference)));
   await expect(operate(server, markFailed, retry.id, 'Second thoughts')).rejects.toThrow('wrongState');
-  expect(await noticesOf(helper, 'payoutSent')).toMatchObject([{ amountPaise: 500_00 }]);
+  expect(await notices(helper, 'payoutSent')).toMatchObject([{ amountPaise: 500_00 }]);
   expect(await helper.call(getEarnings)).toMatchObject({ owedPaise: 0, paidPaise: 500_00 });
   expect(await csvOf(retry)).toEqual([]);
   expect(await batchRowOf(server, helper)).toBeUndefined();
@@ -126,7 +125,7 @@ test("a transfer's refund goes to the account that paid, which the operator can 
 
   await operate(server, markPaid, retry.id, 'N4');
   expect(await refundOf()).toMatchObject({ refundDuePaise: 0, refundSentPaise: 330_00 });
-  expect(await noticesOf(job.customer, 'refundSent')).toMatchObject([
+  expect(await notices(job.customer, 'refundSent')).toMatchObject([
     { requestId: job.requestId, amountPaise: 330_00 },
   ]);
 });

@@ -7,24 +7,14 @@ import { overdueRefunds, retryRefund } from '@oddjobs/server/features/money/stuc
 import { ledgerGateway } from '@oddjobs/server/payments/ledger-gateway';
 import { createRazorpay } from '@oddjobs/server/payments/razorpay';
 import { withRazorpay } from '@oddjobs/server/payments/razorpay-gateway';
-import { sql } from 'kysely';
 import { pino } from 'pino';
 import { afterAll, expect, test } from 'vitest';
 import { createMovableClock } from '../../../dev/server/stand-ins/movable-clock';
 import { balancesOf } from '../../support/books';
+import { DAY, MINUTE, notices } from '../../support/checks';
 import { serverForFile } from '../../support/server-for-file';
 import { deliver, eventOf, pay, startRazorpay } from './loopback-razorpay';
-import {
-  aboutOrder,
-  batchRowOf,
-  DAY,
-  MINUTE,
-  noticesOf,
-  operate,
-  orderedJob,
-  settleJob,
-  stuckRefundOf,
-} from './money-scenes';
+import { aboutOrder, batchRowOf, operate, orderedJob, settleJob, stuckRefundOf } from './money-scenes';
 
 const clock = createMovableClock();
 const razorpay = await startRazorpay(clock);
@@ -33,13 +23,6 @@ const gateway = withRazorpay(ledgerGateway, createRazorpay(razorpay.settings));
 const server = await serverForFile({ clock, gateway, log: pino({ level: 'silent' }) });
 
 const held = { outside: -550_00, held: 550_00 };
-
-/** The server's own sweep may be running too, and have taken a refund's turn. */
-async function sweep(afterMs = 0) {
-  await server.passTime(afterMs);
-  const running = sql`select id from graphile_worker.jobs where task_identifier = 'sweep' and locked_at is not null`;
-  await expect.poll(async () => (await running.execute(server.db)).rows, { timeout: 20_000 }).toEqual([]);
-}
 
 async function openLink(job) {
   const { checkoutUrl } = await aboutOrder(job, confirmOrder);
@@ -83,7 +66,7 @@ test('a webhook that is wrongly signed, unsigned or about a link of the operator
 
 test.each([
   ['confirming again', (job) => aboutOrder(job, confirmOrder)],
-  ['the sweep', () => sweep()],
+  ['the sweep', () => server.sweep()],
 ])('when the webhook is late, %s finds the payment', async (_, ask) => {
   const job = await orderedJob(server);
   const late = pay(await openLink(job));
@@ -121,14 +104,14 @@ test('a call that is never answered times out', async () => {
 test('a link that is no longer wanted is cancelled, and money that still comes by it goes back', async () => {
   const job = await orderedJob(server);
   const link = await openLink(job);
-  await sweep();
+  await server.sweep();
   expect(link.status).toBe('created');
   await job.customer.call(cancelJob, job);
-  await sweep();
+  await server.sweep();
   expect(link.status).toBe('cancelled');
 
   await deliver(server, pay(link));
-  await sweep();
+  await server.sweep();
   expect(razorpay.refunds.at(-1)).toMatchObject({ payment_id: link.payments[0].payment_id, amount: 550_00 });
 });
 
@@ -136,7 +119,7 @@ test("a split's refund is sent once through a conflict and a lost answer, and fo
   const job = await paidJob();
   razorpay.faults.push(409, 'lost');
   await operate(server, settleJob, job.requestId, 'complete', 400_00);
-  for (let sweeps = 0; sweeps < 4; sweeps++) await sweep(15 * MINUTE);
+  for (let sweeps = 0; sweeps < 4; sweeps++) await server.passTime(15 * MINUTE);
   const [refund] = job.refunds();
   expect(job.refunds()).toMatchObject([{ amount: 110_00, key: refund.receipt }]);
   expect((await balancesOf(server, job.requestId)).sending).toBe(110_00);
@@ -144,27 +127,27 @@ test("a split's refund is sent once through a conflict and a lost answer, and fo
   await expect(operate(server, markPaid, refund.receipt, 'N1')).rejects.toThrow('notFound');
 
   refund.status = 'processed';
-  await sweep(15 * MINUTE);
+  await server.passTime(15 * MINUTE);
   expect((await job.customer.call(getReceipt, job)).received).toMatchObject([
     { refundDuePaise: 0, refundSentPaise: 110_00 },
   ]);
-  expect(await noticesOf(job.customer, 'refundSent')).toHaveLength(1);
+  expect(await notices(job.customer, 'refundSent')).toHaveLength(1);
 });
 
 test('a refund that is refused, fails while pending or fails after it was processed waits for a person', async () => {
   const job = await paidJob();
   razorpay.faults.push(400);
   await job.customer.call(cancelJob, job);
-  await sweep();
-  await sweep(15 * MINUTE);
+  await server.sweep();
+  await server.passTime(15 * MINUTE);
   const { receiptId, refundFailure } = await stuckRefundOf(server, job);
   expect([refundFailure, job.refunds()]).toEqual(['Your account does not allow this', []]);
 
   for (const status of ['failed', 'processed']) {
     await operate(server, retryRefund, receiptId);
-    await sweep();
+    await server.sweep();
     job.refunds().at(-1).status = status;
-    await sweep(15 * MINUTE);
+    await server.passTime(15 * MINUTE);
   }
   expect(await balancesOf(server, job.requestId)).toEqual({});
 
@@ -172,7 +155,7 @@ test('a refund that is refused, fails while pending or fails after it was proces
     await deliver(server, eventOf('refund.failed', { refund: { ...refund, status: 'failed' } }));
   }
   expect((await stuckRefundOf(server, job)).amountPaise).toBe(550_00);
-  expect(await noticesOf(job.customer, 'refundFailed')).toMatchObject([
+  expect(await notices(job.customer, 'refundFailed')).toMatchObject([
     { note: null },
     { note: null },
     { note: null },
@@ -183,7 +166,7 @@ test('a refund that is refused, fails while pending or fails after it was proces
     holderName: 'Asha Rao',
     upiId: 'asha@example',
   });
-  await sweep();
+  await server.sweep();
   expect(await batchRowOf(server, job.customer)).toMatchObject({ amountPaise: 550_00 });
   expect(job.refunds()).toHaveLength(2);
   expect((await readBooks(server.context)).balanced).toBe(true);
@@ -192,8 +175,8 @@ test('a refund that is refused, fails while pending or fails after it was proces
 test('a refund that stays pending for ten days is left to a person to mark', async () => {
   const job = await paidJob();
   await job.customer.call(cancelJob, job);
-  await sweep();
-  await sweep(10 * DAY + MINUTE);
+  await server.sweep();
+  await server.passTime(10 * DAY + MINUTE);
   const [{ id }] = await overdueRefunds(server.context)
     .select('id')
     .where('requestId', '=', job.requestId)

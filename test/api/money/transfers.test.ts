@@ -6,12 +6,12 @@ import { rejectClaim } from '@oddjobs/server/features/money/transfers';
 import { ledgerGateway } from '@oddjobs/server/payments/ledger-gateway';
 import { expect, onTestFinished, test } from 'vitest';
 import { balancesOf } from '../../support/books';
+import { notices } from '../../support/checks';
 import { serverForFile } from '../../support/server-for-file';
 import {
   aboutOrder,
   claim,
   freshReference,
-  noticesOf,
   operate,
   orderedJob,
   orderTip,
@@ -88,7 +88,7 @@ test('a repeated claim is one claim, and a rejected one can be made again', asyn
     state: 'Rejected',
     reason: 'Not on the statement',
   });
-  expect(await noticesOf(job.customer, 'transferRejected')).toMatchObject([{ note: 'Not on the statement' }]);
+  expect(await notices(job.customer, 'transferRejected')).toMatchObject([{ note: 'Not on the statement' }]);
   expect((await claim(job, reference)).state).toBe('Checking');
 
   for (let more = 0; more < 4; more++) await claim(job);
@@ -145,6 +145,22 @@ test('a customer who comes back finds their transfer for as long as it needs att
   expect((await open()).claim.state).toBe('Rejected');
   await job.customer.call(cancelJob, job);
   expect(await open()).toBeNull();
+});
+
+test('an order whose offer ended is offered for its reference until one is given', async () => {
+  const job = await orderedJob(server);
+  const lapsed = async (person = job.customer) => (await person.call(getOpenTransfer, job)).lapsedOrders;
+  expect(await lapsed()).toEqual([]);
+  await job.customer.call(cancelJob, job);
+  expect(await lapsed()).toMatchObject([{ id: job.orderId }]);
+  expect(await lapsed(job.helper)).toEqual([]);
+
+  const { id } = await claim(job);
+  expect(await lapsed()).toEqual([]);
+  await operate(server, rejectClaim, id, 'Not on the statement');
+  expect(await lapsed()).toHaveLength(1);
+  await record(server, job, freshReference());
+  expect(await lapsed()).toEqual([]);
 });
 
 test("an order and its receipt are the customer's alone", async () => {

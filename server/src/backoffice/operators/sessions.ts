@@ -1,8 +1,9 @@
-import { hash, randomBytes } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { refuseField } from '@oddjobs/core/errors';
+import { addSeconds } from 'date-fns';
 import type { Context } from '../../context';
 import { isSecret } from '../../features/accounts/passwords';
-import { hashToken } from '../../features/accounts/sessions';
+import { hashToken, newToken } from '../../features/accounts/sessions';
 import { transact } from '../../platform/transaction';
 
 export const SESSION_SECONDS = 12 * 60 * 60;
@@ -37,8 +38,8 @@ export async function signIn(context: Context, address: string, given: { email: 
       .executeTakeFirst();
     if (!unchanged) refuseField('password', 'signInWrong');
 
-    const token = randomBytes(32).toString('base64url');
-    const expiresAt = new Date(now.getTime() + SESSION_SECONDS * 1000);
+    const token = newToken();
+    const expiresAt = addSeconds(now, SESSION_SECONDS);
     await db
       .insertInto('operatorSessions')
       .values({ tokenHash: hashToken(token), operatorId: found.id, expiresAt })

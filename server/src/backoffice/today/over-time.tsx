@@ -1,4 +1,5 @@
 import { formatRupees } from '@oddjobs/core/money';
+import { sum } from 'es-toolkit';
 import { Chart } from '../ui/chart';
 import { Choices, Section } from '../ui/parts';
 import { Table } from '../ui/table';
@@ -29,7 +30,7 @@ const spans = Object.fromEntries(
 export function OverTime({ periods, unit }: { periods: Period[]; unit: Unit }) {
   type Figure = Exclude<keyof Period, 'first' | 'next'>;
   const each = (figure: Figure) => periods.map((period) => period[figure]);
-  const all = (figure: Figure) => each(figure).reduce((sum, value) => sum + value, 0);
+  const all = (figure: Figure) => sum(each(figure));
   const labels = periods.map(({ first }) => formatDay(first));
 
   return (

@@ -1,8 +1,9 @@
 import { dateInIndia } from '@oddjobs/core/time';
+import { sumBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { listMoneyByDay } from '../../features/money/books';
-import { total } from '../../features/money/sums';
+import { total } from '../../platform/database/total';
 
 /** How many periods of each length the charts show. The last is the one under way. */
 export const periodCounts = { day: 30, week: 12, month: 12 };
@@ -44,14 +45,12 @@ export async function listPeriods(context: Context, unit: Unit) {
   const days = periods[0] ? await listMoneyByDay(context, periods[0].first) : [];
   return periods.map((period) => {
     const within = days.filter(({ day }) => day >= period.first && day < period.next);
-    const sumOf = (figure: Exclude<keyof (typeof days)[number], 'day'>) =>
-      within.reduce((sum, day) => sum + day[figure], 0);
     return {
       ...period,
-      receivedPaise: sumOf('receivedPaise'),
-      releasedPaise: sumOf('releasedPaise'),
-      refundedPaise: sumOf('refundedPaise'),
-      feesPaise: sumOf('feesPaise'),
+      receivedPaise: sumBy(within, (day) => day.receivedPaise),
+      releasedPaise: sumBy(within, (day) => day.releasedPaise),
+      refundedPaise: sumBy(within, (day) => day.refundedPaise),
+      feesPaise: sumBy(within, (day) => day.feesPaise),
     };
   });
 }

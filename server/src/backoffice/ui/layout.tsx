@@ -1,4 +1,5 @@
 import type { ComponentChildren } from 'preact';
+import { Html } from '../../platform/http/html';
 import { paths } from '../paths';
 import { Form } from './form';
 import { useVisit } from './visit';
@@ -83,32 +84,23 @@ interface LayoutProps {
 }
 
 export const Layout = ({ title, lead, aside, children }: LayoutProps) => (
-  <html lang="en">
-    <head>
-      <meta charset="utf-8" />
-      <meta name="viewport" content="width=device-width, initial-scale=1" />
-      <title>{`${title} · Odd Jobs back office`}</title>
-      <link rel="icon" href="/static/mark.svg" />
-      <link rel="stylesheet" href="/static/pages.css" />
-    </head>
-    <body>
-      <Masthead />
-      <main class={useVisit().operator ? undefined : 'slim'}>
-        <Outcome />
-        <h1>{title}</h1>
-        {lead && <p class="lead">{lead}</p>}
-        {aside ? (
-          <div class="with-aside">
-            <a href="#actions">Go to the actions</a>
-            <div>{children}</div>
-            <section id="actions" class="panel" aria-label="Actions">
-              {aside}
-            </section>
-          </div>
-        ) : (
-          children
-        )}
-      </main>
-    </body>
-  </html>
+  <Html language="en" title={`${title} · Odd Jobs back office`}>
+    <Masthead />
+    <main class={useVisit().operator ? undefined : 'slim'}>
+      <Outcome />
+      <h1>{title}</h1>
+      {lead && <p class="lead">{lead}</p>}
+      {aside ? (
+        <div class="with-aside">
+          <a href="#actions">Go to the actions</a>
+          <div>{children}</div>
+          <section id="actions" class="panel" aria-label="Actions">
+            {aside}
+          </section>
+        </div>
+      ) : (
+        children
+      )}
+    </main>
+  </Html>
 );

@@ -7,11 +7,13 @@ import { prepared, type Slots } from '../../platform/database/prepared';
 import type { DB } from '../../platform/database/tables';
 import { transact } from '../../platform/transaction';
 
+export const newToken = () => randomBytes(32).toString('base64url');
+
 /** A token is 256 random bits, so a fast hash is enough to make a stolen table useless. */
 export const hashToken = (token: string) => hash('sha256', token, 'buffer');
 
 export async function startSession<User extends { authUid: string }>({ db, now }: Tx, user: User) {
-  const token = randomBytes(32).toString('base64url');
+  const token = newToken();
   await db
     .insertInto('sessions')
     .values({

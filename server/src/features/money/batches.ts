@@ -4,11 +4,11 @@ import type { Context, Tx } from '../../context';
 import { bouncePayout, resolvePayout, type Payout } from '../../payments/payouts';
 import type { Database } from '../../platform/database/database';
 import { pagedQuery } from '../../platform/database/page';
+import { total } from '../../platform/database/total';
 import { withMaskedDestination } from './due';
 import { fillBatch } from './fill-batch';
 import { overdueRefunds } from './stuck-refunds';
-import { total } from './sums';
-import { tellPayee } from './tell';
+import { tellPayee } from './tell-payee';
 
 /** Fixes the amount and destination of what is due. Gives the key's batch, or nothing if nothing is due. */
 export async function startBatch(tx: Tx, key: string) {

@@ -2,7 +2,7 @@ import type { Context } from '../../context';
 import { openBalances } from '../../payments/ledger';
 import type { Database } from '../../platform/database/database';
 import type { LedgerAccount, LedgerKind } from '../../platform/database/tables';
-import { total } from './sums';
+import { total } from '../../platform/database/total';
 
 /** Sums of the ledger's daily totals: of all time as it stands, or of each day if grouped by it. */
 const selectTotals = (db: Database) =>

@@ -1,9 +1,9 @@
 import { refuse } from '@oddjobs/core/errors';
 import { findPayment } from '../../payments/payment';
 import type { Database } from '../../platform/database/database';
+import { total } from '../../platform/database/total';
 import { findUser } from '../accounts/users';
 import { findAsParty } from '../requests/request';
-import { total } from './sums';
 
 async function listReceived(db: Database, requestId: string) {
   const receipts = await db

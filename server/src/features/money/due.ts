@@ -5,7 +5,7 @@ import { openBalances } from '../../payments/ledger';
 import type { Cipher } from '../../platform/cipher';
 import type { Database } from '../../platform/database/database';
 import type { PayoutKind } from '../../platform/database/tables';
-import { total } from './sums';
+import { total } from '../../platform/database/total';
 
 export interface Due {
   kind: PayoutKind;

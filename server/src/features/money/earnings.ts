@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import { owedTo } from '../../payments/ledger';
 import { pagedQuery } from '../../platform/database/page';
 import { prepared, type Slots } from '../../platform/database/prepared';
-import { total } from './sums';
+import { total } from '../../platform/database/total';
 
 const WEEKS = 8;
 

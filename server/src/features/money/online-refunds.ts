@@ -10,7 +10,7 @@ import {
 import { transact } from '../../platform/transaction';
 import { askProviderAbout } from './ask-provider';
 import { sendableRefunds } from './due';
-import { tellPayee } from './tell';
+import { tellPayee } from './tell-payee';
 
 const MOST_IN_A_SWEEP = 200;
 const MINUTES_BETWEEN_ASKS = 15;

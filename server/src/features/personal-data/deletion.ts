@@ -1,6 +1,5 @@
 import { refuse } from '@oddjobs/core/errors';
 import { liveStatuses } from '@oddjobs/core/job-flow';
-import { sql } from 'kysely';
 import type { Context, Tx } from '../../context';
 import { transact } from '../../platform/transaction';
 import { requirePassword } from '../accounts/passwords';
@@ -8,7 +7,7 @@ import { lockUser } from '../accounts/users';
 import { discardPhotos } from '../photos/uploads';
 import { statusIn } from '../requests/status';
 import { withdrawUser } from '../safety/withdraw-user';
-import { matchIdsOf } from './match-ids';
+import { actedAs, matchIdsOf } from './involvement';
 
 /** What the user wrote and where they live. A job's title and area stay, as part of its helper's record. */
 async function eraseContent(tx: Tx, userId: string) {
@@ -38,12 +37,8 @@ async function eraseContent(tx: Tx, userId: string) {
     .execute();
   await db
     .updateTable('disputes')
-    .from('matches')
     .set({ reason: '' })
-    .whereRef('matches.requestId', '=', 'disputes.requestId')
-    .where('matches.id', 'in', matchIdsOf(db, userId))
-    .where('state', '=', 'Accepted')
-    .where(sql`case opened_by when 'customer' then customer_id else helper_id end`, '=', userId)
+    .where(actedAs(db, userId, 'openedBy'))
     .execute();
 }
 

@@ -10,14 +10,11 @@ const unseal = ({ cipher }: Context, row: object) =>
 
 export async function gatherData(context: Context, userId: string) {
   await context.rates.count('downloadsByAccount', userId);
+  const { db } = context;
+  const queries = { ...accountRecords(db, userId), ...jobRecords(db, userId), ...moneyRecords(db, userId) };
   const data: Record<string, object[]> = {};
-  for (const records of [accountRecords, jobRecords, moneyRecords]) {
-    // One query at a time, so that a download takes one connection.
-    for (const [subject, query] of Object.entries<{ execute(): Promise<object[]> }>(
-      records(context.db, userId),
-    )) {
-      data[subject] = (await query.execute()).map((row) => unseal(context, row));
-    }
-  }
+  // One query at a time, so that a download takes one connection.
+  for (const [subject, query] of Object.entries(queries))
+    data[subject] = (await query.execute()).map((row) => unseal(context, row));
   return data;
 }

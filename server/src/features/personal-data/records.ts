@@ -1,6 +1,5 @@
-import { sql } from 'kysely';
 import type { Database } from '../../platform/database/database';
-import { matchIdsOf } from './match-ids';
+import { actedAs, matchIdsOf } from './involvement';
 
 // What a user's download holds. Every column is named, so that a new one is not given out unseen.
 
@@ -36,12 +35,6 @@ export const accountRecords = (db: Database, userId: string) => ({
     .select(['kind', 'subjectId', 'reason', 'details', 'createdAt', 'closedAt'])
     .where('reporterId', '=', userId),
 });
-
-/** Whether the user was the one who acted, where a row of a job names only the role that did. */
-const actedAs = (db: Database, userId: string, roleColumn: 'openedBy' | 'proposedBy') =>
-  sql<boolean>`(request_id, ${sql.ref(roleColumn)}::text) in (
-    select request_id, case helper_id when ${userId} then 'helper' else 'customer' end
-    from matches where state = 'Accepted' and id in ${matchIdsOf(db, userId)})`;
 
 const review = ['requestId', 'stars', 'comment', 'reviews.createdAt'] as const;
 

@@ -1,7 +1,7 @@
 import { legalPages, legalPaths, type LegalPage, type OperatorContact } from '@oddjobs/core/api/legal';
 import { languageNames, languages, type Language } from '@oddjobs/core/texts/languages';
 import { wordLegalPage, wordOperatorContact } from '@oddjobs/core/texts/word-legal-page';
-import { render } from 'preact-render-to-string';
+import { Html } from '../../platform/http/html';
 import { textsIn } from '../../platform/texts';
 
 const linkTo = (page: LegalPage, language: Language) => `${legalPaths[page]}?language=${language}`;
@@ -32,45 +32,34 @@ const Masthead = ({ page, language }: Props) => (
   </header>
 );
 
-function Page(props: Props) {
+export function LegalDocument(props: Props) {
   const t = textsIn(props.language);
   const { title, sections } = wordLegalPage(t, props.page);
   return (
-    <html lang={props.language}>
-      <head>
-        <meta charset="utf-8" />
-        <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <title>{`${title} · Odd Jobs`}</title>
-        <link rel="icon" href="/static/mark.svg" />
-        <link rel="stylesheet" href="/static/pages.css" />
-      </head>
-      <body>
-        <Masthead {...props} />
-        <main class="narrow">
-          <h1>{title}</h1>
-          {sections.map(({ heading, paragraphs }) => (
-            <section>
-              <h2>{heading}</h2>
-              {paragraphs.map((paragraph) => (
-                <p>{paragraph}</p>
-              ))}
-            </section>
-          ))}
+    <Html language={props.language} title={`${title} · Odd Jobs`}>
+      <Masthead {...props} />
+      <main class="narrow">
+        <h1>{title}</h1>
+        {sections.map(({ heading, paragraphs }) => (
           <section>
-            <h2>{t('legal.operator.heading')}</h2>
-            <dl class="facts">
-              {wordOperatorContact(t, props.operatorContact).map(({ label, value, url }) => (
-                <div>
-                  <dt>{label}</dt>
-                  <dd>{url ? <a href={url}>{value}</a> : value}</dd>
-                </div>
-              ))}
-            </dl>
+            <h2>{heading}</h2>
+            {paragraphs.map((paragraph) => (
+              <p>{paragraph}</p>
+            ))}
           </section>
-        </main>
-      </body>
-    </html>
+        ))}
+        <section>
+          <h2>{t('legal.operator.heading')}</h2>
+          <dl class="facts">
+            {wordOperatorContact(t, props.operatorContact).map(({ label, value, url }) => (
+              <div>
+                <dt>{label}</dt>
+                <dd>{url ? <a href={url}>{value}</a> : value}</dd>
+              </div>
+            ))}
+          </dl>
+        </section>
+      </main>
+    </Html>
   );
 }
-
-export const renderLegalPage = (props: Props) => `<!doctype html>${render(<Page {...props} />)}`;

@@ -2,7 +2,7 @@ import { createRequire } from 'node:module';
 import { dirname } from 'node:path';
 import staticFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import { serverFile } from '../platform/server-file';
+import { serverFile } from '../server-file';
 
 const require = createRequire(import.meta.url);
 
@@ -12,7 +12,7 @@ const folders = {
   '/static/mukta': dirname(require.resolve('@fontsource/mukta')),
 };
 
-/** The stylesheet and its fonts. They need no sign-in, and the public pages use them too. */
+/** The stylesheet and fonts of the back office and the public pages. */
 export function serveStaticFiles(http: FastifyInstance) {
   for (const [prefix, root] of Object.entries(folders)) {
     void http.register(staticFiles, { prefix, root, decorateReply: false, maxAge: '1h' });

@@ -3,7 +3,8 @@ import { getOperatorContact, legalPages, legalPaths } from '@oddjobs/core/api/le
 import { languages } from '@oddjobs/core/texts/languages';
 import * as z from 'zod';
 import type { Feature } from '../../context';
-import { renderLegalPage } from './page';
+import { sendHtml } from '../../platform/http/html';
+import { LegalDocument } from './document';
 
 const spoken = z.enum(languages).catch('en');
 
@@ -18,9 +19,7 @@ export const legal: Feature = {
         { schema: { hide: true } },
         (request, reply) => {
           const language = spoken.parse(request.query.language ?? request.language([...languages]));
-          return reply
-            .type('text/html; charset=utf-8')
-            .send(renderLegalPage({ page, language, operatorContact }));
+          return sendHtml(reply, <LegalDocument {...{ page, language, operatorContact }} />);
         },
       );
     }

@@ -49,6 +49,9 @@ export const getOpenTransfer = endpoint({
   params: requestParams,
   response: z.object({
     transfer: z.object({ order, offerId: id.nullable(), claim: transferClaim }).nullable(),
+    lapsedOrders: z
+      .array(order)
+      .describe('Unpaid orders whose offer has ended. A transfer made for one still needs its reference.'),
   }),
 });
 

@@ -69,3 +69,24 @@ export async function findOpenTransfer({ db, clock }: Context, customerId: strin
   if (claim.state === 'Rejected' && (await whyUnpayable({ db, now: clock.now() }, order))) return null;
   return { order, offerId: order.offerId, claim };
 }
+
+/** A customer may have sent the money for one of these, and left before giving its reference. */
+export async function listLapsedOrders(
+  { db, clock, gateway }: Context,
+  customerId: string,
+  requestId: string,
+) {
+  if (!gateway.transferAccount) return [];
+  return db
+    .selectFrom('orders')
+    .innerJoin('offers', 'offers.id', 'offerId')
+    .leftJoin('receipts', 'receipts.orderId', 'orders.id')
+    .leftJoin('transferClaims as claim', (join) =>
+      join.onRef('claim.orderId', '=', 'orders.id').on('claim.state', '<>', 'Rejected'),
+    )
+    .selectAll('orders')
+    .where((eb) => eb.and({ requestId, customerId, 'receipts.id': null, 'claim.id': null }))
+    .where((eb) => eb('offers.state', '<>', 'Active').or('expiresAt', '<=', clock.now()))
+    .orderBy('orders.createdAt', 'desc')
+    .execute();
+}

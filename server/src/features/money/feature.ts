@@ -1,6 +1,6 @@
 import * as api from '@oddjobs/core/api/money';
 import type { Feature } from '../../context';
-import { claimTransfer, findOpenTransfer } from './claims';
+import { claimTransfer, findOpenTransfer, listLapsedOrders } from './claims';
 import { readReceipt } from './customer-receipt';
 import { listJobEarnings, readEarnings } from './earnings';
 import { bankDetailErasures } from './erasure';
@@ -18,6 +18,7 @@ export const money: Feature = {
     );
     route(api.getOpenTransfer, async ({ userId, params }) => ({
       transfer: await findOpenTransfer(context, userId, params.requestId),
+      lapsedOrders: await listLapsedOrders(context, userId, params.requestId),
     }));
     route(api.getReceipt, ({ userId, params }) => readReceipt(db, userId, params.requestId));
     route(api.getEarnings, ({ userId }) => readEarnings(context, userId));

@@ -1,4 +1,4 @@
-import { sql, type Expression } from 'kysely';
+import { sql } from 'kysely';
 import type { Database } from '../../platform/database/database';
 import { prepared, type Slots } from '../../platform/database/prepared';
 import { bandsBetween } from './bands';

@@ -42,7 +42,7 @@ const times = fc.constantFrom(
 );
 
 /** Text that stays close to the valid one, so that it gets past the first check. */
-export function badText(valid) {
+function badText(valid) {
   const spliced = fc
     .tuple(fc.nat(valid.length), fc.nat(1), oddPiece)
     .map(([at, cut, piece]) => valid.slice(0, at) + piece + valid.slice(at + cut));

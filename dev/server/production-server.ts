@@ -4,13 +4,15 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
-import { promisify } from 'node:util';
+import { parseEnv, promisify } from 'node:util';
 import { serverFile } from '@oddjobs/server/platform/server-file';
 import manifest from '../../package.json' with { type: 'json' };
 
 const run = promisify(execFile);
 
-const heapFlags = manifest.scripts.start.split(' ').filter((word) => word.startsWith('--'));
+// `npm start` sets how memory is used, both before `node` and after it.
+const [variables = '', nodeArguments = ''] = manifest.scripts.start.split('node ');
+const heapFlags = nodeArguments.split(' ').filter((word) => word.startsWith('--'));
 
 /** The settings that let customers pay by transfer. */
 export const transferSettings = {
@@ -46,7 +48,7 @@ export async function startProductionServer(settings: Record<string, string>) {
   const cwd = await mkdtemp(join(tmpdir(), 'oddjobs-server-'));
   const child = spawn(process.execPath, [...heapFlags, serverFile('dist/main.js')], {
     cwd,
-    env: { ENCRYPTION_KEY, PORT: '0', ...settings },
+    env: { ...parseEnv(variables), ENCRYPTION_KEY, PORT: '0', ...settings },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'close').finally(() => rm(cwd, { recursive: true }));

@@ -10,15 +10,13 @@ const chromium =
     .find(Boolean);
 if (!chromium) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its program.');
 
-const inProject = (path) => fileURLToPath(new URL(path, import.meta.url));
+const inProject = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
 export default defineConfig({
   testDir: 'test/browser',
   // A run empties its folder first, so each has its own. Workers inherit the name.
   outputDir: (process.env.BROWSER_RESULTS ??= inProject(`test-results/${process.pid}`)),
-  globalSetup: ['test/browser/support/template-database.ts', 'test/browser/support/export-app.ts'].map(
-    inProject,
-  ),
+  globalSetup: inProject('test/browser/support/set-up.ts'),
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),

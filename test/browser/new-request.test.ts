@@ -7,8 +7,8 @@ import sharp from 'sharp';
 import { offer } from '../../dev/server/people/errands';
 import { freshSpot, jobAt, newCustomer, newHelper, northOf } from '../support/scenes';
 import { test } from './support/fixtures';
-import { alerts, button, field, fill, radio, tab, text } from './support/locators';
-import { describeYardJob, jpeg, pickFiles, pinOwnPosition, takePhoto } from './support/posting';
+import { alerts, button, field, fill, heading, radio, tab, text } from './support/locators';
+import { describeYardJob, draftYardJob, jpeg, pickFiles, pinOwnPosition, takePhoto } from './support/posting';
 import { countTaps } from './support/taps';
 
 async function openRequests(customer) {
@@ -67,8 +67,10 @@ test('eight taps post a request, and Matching shows its helper and then their of
   await expect(card).toContainText('Offered ₹1,400');
 
   await button(page, 'Back').click();
-  await button(page, 'Request help').click();
+  await button(page, 'Repairs').click();
   await expect(field(page, 'Title')).toBeEmpty();
+  await expect(radio(page, 'Repairs')).toBeChecked();
+  await expect(field(page, 'Flat, building and landmark')).toHaveValue('Flat 304, Lotus Apartments');
 });
 
 test('each problem shows under its field, and a window must lie ahead', async ({ server, openApp }) => {
@@ -88,6 +90,14 @@ test('each problem shows under its field, and a window must lie ahead', async ({
 
   await fillAllButPhotos(page);
   await pickFiles(page);
+  await expect(button(page, 'Photo 1')).toBeVisible();
+  await page.setViewportSize({ width: 320, height: 568 });
+  await fill(page, { Budget: '' });
+  await field(page, 'Budget').evaluate((box) => box.scrollIntoView({ block: 'end' }));
+  await button(page, 'Submit').click();
+  await expect(text(page, 'Enter an amount')).toBeInViewport({ ratio: 1 });
+
+  await fill(page, { Budget: '500' });
   await radio(page, 'Tomorrow morning').click();
   await expect(text(page, 'Tomorrow, 9:00 am – 12:00 pm')).toBeVisible();
   await radio(page, 'Choose a time').click();
@@ -217,6 +227,24 @@ test('a draft outlives a restart and its swept uploads, and a lost answer posts 
   expect((await openRequests(customer)).map(({ budgetPaise }) => budgetPaise).sort()).toEqual([
     500_00, 500_00, 900_00,
   ]);
+});
+
+test('the search spins for 10 s at most, and then offers Retry', async ({ server, openApp }) => {
+  const page = await openApp(await newCustomer(server), { position: freshSpot() });
+  await draftYardJob(page);
+  const posting = new Promise((hold) => void page.route('/requests', hold, { times: 1 }));
+  await page.clock.pauseAt(Date.now() + 60_000);
+
+  await button(page, 'Submit').click();
+  await posting;
+  await page.clock.runFor(9999);
+  await expect(text(page, 'Finding helpers near you')).toBeVisible();
+  await page.clock.runFor(1);
+  await expect(text(page, 'Finding helpers near you')).toBeHidden();
+
+  await page.clock.resume();
+  await button(page, 'Retry').click();
+  await expect(heading(page, 'Matching')).toBeVisible();
 });
 
 test('Book again fills in the past job, photos too, and puts its helper first', async ({

@@ -1,23 +1,17 @@
 import { readFile } from 'node:fs/promises';
-import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { parse } from 'csv-parse/sync';
 import { jobAt } from '../../support/scenes';
+import { axeFindings } from '../support/axe';
 import { button, fill, heading, link, text } from '../support/locators';
 import { openJob } from '../support/open-job';
-import { arrivedJob, busyDay } from './busy-day';
+import { arrivedJob, busyDay } from '../../support/busy-day';
 import { act, test } from './fixtures';
 
 // In one worker, so that the server is built once and never while it is being started.
 test.describe.configure({ mode: 'default' });
 
 const fact = (page, label) => page.locator(`dt:text-is("${label}") + dd`);
-
-async function violations(page) {
-  // Preloading would put copies of our styles inline, which the pages forbid. They have no frames to visit.
-  const { violations } = await new AxeBuilder({ page }).options({ preload: false }).setLegacyMode().analyze();
-  return violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
-}
 
 test('a job goes from a transfer, through confirmation and completion, to a payout', async ({
   server,
@@ -87,7 +81,7 @@ test('a dispute ends in a split, which both people see', async ({ server, office
   const share = office.getByLabel("Helper's share");
   await expect(share).toBeFocused();
   await expect(share).toHaveAccessibleDescription(/A comma is out of place/);
-  expect(await violations(office)).toEqual([]);
+  expect(await axeFindings(office)).toEqual([]);
   await act(office, 'Split the money', { "Helper's share (₹)": '250' });
   await expect(office.getByRole('status')).toContainText('₹250 to the helper and ₹275 back to the customer');
 
@@ -110,7 +104,7 @@ test('every page passes axe and fits, light on a desktop and dark on a small pho
     for (const [colorScheme, width] of Object.entries({ light: 1280, dark: 320 })) {
       await office.emulateMedia({ colorScheme });
       await office.setViewportSize({ width, height: 800 });
-      expect.soft(await violations(office), `${path}, ${colorScheme}`).toEqual([]);
+      expect.soft(await axeFindings(office), `${path}, ${colorScheme}`).toEqual([]);
       expect.soft(await office.evaluate(() => document.documentElement.scrollWidth), path).toBe(width);
     }
   }

@@ -72,9 +72,10 @@ export function layoutFaults(layer, abridged) {
   ];
   const atOwnSize = overflows();
 
-  // A browser has no text size setting. On a phone, tab labels keep their size, and one-line texts and titles stop at 1.4.
+  // A browser has no text size setting. On a phone, titles and one-line texts stop at 1.4, tab labels keep
+  // their size, and the timeline (the one list) turns into a column.
   const enlarged = texts
-    .filter((words) => !words.closest('[role="tablist"]'))
+    .filter((words) => !words.closest('[role="tablist"], [role="list"]'))
     .map((words) => {
       const { fontSize, lineHeight, textOverflow } = getComputedStyle(words);
       const scale = textOverflow === 'ellipsis' || words.matches('h1') ? 1.4 : 2;

@@ -1,6 +1,5 @@
 import type { Point } from '@oddjobs/core/geo';
 import type { Language } from '@oddjobs/core/texts/languages';
-import type { ImageRef } from 'expo-image';
 import type { ComponentType } from 'react';
 import { requiredContext } from '../required-context';
 
@@ -76,7 +75,7 @@ export interface Device {
     /** Gives none if the user backs out. Not every system keeps to `most`. */
     chooseFiles: (most: number) => Promise<{ uri: string; width: number; height: number }[]>;
     /** Gives the URI of a JPEG copy that is small enough to send. Rejects what is not a picture. */
-    resize: (source: string | ImageRef) => Promise<string>;
+    resize: (source: { uri: string; headers?: Record<string, string> }) => Promise<string>;
   };
   photos: {
     /** Gives the URI of a copy that outlives a restart, until it is discarded or the user signs out. */

@@ -1,11 +1,13 @@
 import { limits } from '@oddjobs/core/limits';
 import { Camera } from 'expo-camera';
+import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import type { Device } from './device';
 import { letModalLeave } from './modal-turns';
 
 const JPEG_QUALITY = 0.8;
+const EDGE = limits.photoEdgePixels;
 
 export const picker: Device['picker'] = {
   askForCamera: async () => (await Camera.requestCameraPermissionsAsync()).granted,
@@ -21,14 +23,16 @@ export const picker: Device['picker'] = {
   },
 
   async resize(source) {
-    const context = ImageManipulator.manipulate(source);
+    // A phone shrinks it while decoding, or 50 megapixels would take 200 MB. A browser needs the second step.
+    const decoded = await Image.loadAsync(source, { maxWidth: EDGE, maxHeight: EDGE });
+    const context = ImageManipulator.manipulate(decoded);
     const original = await context.renderAsync();
     const longSide = original.width >= original.height ? 'width' : 'height';
-    if (original[longSide] > limits.photoEdgePixels) context.resize({ [longSide]: limits.photoEdgePixels });
+    if (original[longSide] > EDGE) context.resize({ [longSide]: EDGE });
     const resized = await context.renderAsync();
     const { uri } = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-    // A decoded photo takes tens of megabytes, which a small phone cannot leave to the garbage collector.
-    for (const held of [original, resized, context]) held.release();
+    // The garbage collector may be slow to free these megabytes.
+    for (const held of [decoded, original, resized, context]) held.release();
     return uri;
   },
 };

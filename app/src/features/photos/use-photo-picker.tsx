@@ -31,7 +31,7 @@ export function usePhotoPicker({ onPicked, facing = 'back', most = 1 }: Options)
     setCameraOpen(false);
     setBusy(true);
     await picker
-      .resize(uri)
+      .resize({ uri })
       .then(onPicked, refuseFile)
       .finally(() => setBusy(false));
   }

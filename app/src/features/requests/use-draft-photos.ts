@@ -1,7 +1,6 @@
 import { createRequestUpload } from '@oddjobs/core/api/photos';
 import { limits } from '@oddjobs/core/limits';
 import { after } from '@oddjobs/core/time';
-import { Image } from 'expo-image';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/connection';
@@ -58,10 +57,7 @@ export function useDraftPhotos(form: DraftForm, pastUrls: string[]) {
 
   const copyPastPhotos = useEffectEvent(async () => {
     // One that can't be fetched is left out, and the customer can take another.
-    for (const url of pastUrls)
-      await Image.loadAsync(photoSource(url))
-        .then(device.picker.resize)
-        .then(add, () => undefined);
+    for (const url of pastUrls) await device.picker.resize(photoSource(url)).then(add, () => undefined);
   });
 
   useEffect(() => void copyPastPhotos().then(() => setCopying(false)), []);

@@ -23,8 +23,8 @@ test('both Homes follow a request to its booking, whose address then opens offli
   await expect(row(asha, TITLE)).toContainText('1 offer to review');
 
   await fund(customer, id);
-  await expect(row(asha, TITLE)).toHaveText(/With Ravi.*Ravi's turn.*₹660 held/);
-  await expect(row(ravi, TITLE)).toHaveText(/For Asha.*Your turn.*₹600 held/);
+  await expect(row(asha, TITLE)).toHaveText([/With Ravi.*Ravi's turn.*₹660 held/]);
+  await expect(row(ravi, TITLE)).toHaveText([/For Asha.*Your turn.*₹600 held/]);
 
   await ravi.context().setOffline(true);
   await ravi.reload();

@@ -21,6 +21,11 @@ export function freshSpot() {
   return { lat: 19.0012 + 0.55 * Math.floor(index / 14), lng: 74.5013 + 0.6 * (index % 14) };
 }
 
+/** For a test with a database of its own, which then gets the same spots whatever ran before it. */
+export function restartSpots() {
+  spots = 0;
+}
+
 export const northOf = ({ lat, lng }, metres) => ({ lat: lat + metres / 111_195, lng });
 
 export const newCustomer = (server, details = {}) =>

@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import { restartSpots } from '../../support/scenes';
 import { startServer } from '../../support/test-server';
 import { createConsoleLog } from './console-log';
 import { serveApp, storedSignIn } from './serve-app';
@@ -20,6 +21,7 @@ export const test = base.extend({
   ],
 
   async server({ servers }, use) {
+    restartSpots();
     const server = await servers.start();
     await use(server);
     servers.close(server);

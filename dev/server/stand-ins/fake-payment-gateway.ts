@@ -2,7 +2,7 @@ import { ledgerGateway } from '@oddjobs/server/payments/ledger-gateway';
 import type { Confirmation, PaymentGateway } from '@oddjobs/server/payments/payment-gateway';
 import type { PaymentOutcome } from '../../controls';
 
-export interface FakePaymentGateway extends PaymentGateway {
+interface FakePaymentGateway extends PaymentGateway {
   outcome: PaymentOutcome;
 }
 

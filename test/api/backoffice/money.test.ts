@@ -1,11 +1,10 @@
 import { getEarnings } from '@oddjobs/core/api/money';
-import { createBookingOrder } from '@oddjobs/core/api/payments';
 import { deleteAccount } from '@oddjobs/core/api/personal-data';
 import { parse } from 'csv-parse/sync';
 import { expect, test } from 'vitest';
-import { offer } from '../../../dev/server/people/errands';
+import { accept, offer } from '../../../dev/server/people/errands';
 import { balancesOf } from '../../support/books';
-import { DAY, HOUR, keyed, notices, statusOf } from '../../support/checks';
+import { DAY, HOUR, notices, statusOf, tasksDone } from '../../support/checks';
 import { browse, newOperator } from '../../support/operator';
 import { jobAt, PASSWORD } from '../../support/scenes';
 import { serverForFile } from '../../support/server-for-file';
@@ -125,10 +124,7 @@ test('transfers queue by when their offers end, and one that is too late can pay
   await server.passTime(HOUR);
   expect((await later.open(orderPath(urgent))).text).toContain('This can no longer be paid');
   const { id: offerId } = await offer(urgent.helper, urgent.matchId, { amountPaise: 500_00 });
-  const { id: orderId } = await urgent.customer.call(createBookingOrder, {
-    params: { offerId },
-    body: keyed(),
-  });
+  const { id: orderId } = await accept(urgent.customer, offerId);
   await claim({ ...urgent, orderId }, reference);
   expect((await later.act(orderPath({ orderId }), 'recordTransfer', statement)).text).toContain(
     `₹550 as ${reference}`,
@@ -165,4 +161,14 @@ test('money that comes back after its account was erased waits for another accou
   );
   await clerk.act(helper, 'redirectEarnings', account);
   expect((await clerk.open(`${await nextBatch()}/csv`)).html).toContain('"ravi@okbank","200.00"');
+});
+
+test('a suspended helper is mailed when their earnings are sent to another account', async () => {
+  const [{ helper }, clerk] = [await jobAt(server, 'Completed'), await newOperator(server)];
+  await clerk.act(userPath(helper), 'suspend');
+  await clerk.act(userPath(helper), 'redirectEarnings', { ...statement, reason: 'You rang us' });
+  await tasksDone(server);
+  expect(server.mailer.sent).toContainEqual(
+    expect.objectContaining({ to: helper.email, text: expect.stringContaining('You rang us') }),
+  );
 });

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { claimTransfer } from '@oddjobs/core/api/money';
-import { createBookingOrder, createTipOrder } from '@oddjobs/core/api/payments';
+import { createTipOrder } from '@oddjobs/core/api/payments';
 import { advance } from '@oddjobs/server/features/jobs/advance';
 import { readBatch, startBatch } from '@oddjobs/server/features/money/batches';
 import { stuckRefunds } from '@oddjobs/server/features/money/stuck-refunds';
 import { recordStatementLine } from '@oddjobs/server/features/money/transfers';
 import { lockRequest } from '@oddjobs/server/features/requests/request';
 import { transact } from '@oddjobs/server/platform/transaction';
+import { accept } from '../../../dev/server/people/errands';
 import { jobAt } from '../../support/scenes';
 
 export const payer = {
@@ -29,11 +30,7 @@ export const settleJob = async (tx, requestId, action, sharePaise) =>
 /** An offer of ₹500 that the customer has accepted and not yet paid for. */
 export async function orderedJob(server, given) {
   const job = await jobAt(server, 'Offered', given);
-  const { id } = await job.customer.call(createBookingOrder, {
-    params: { offerId: job.offerId },
-    body: { key: randomUUID() },
-  });
-  return { ...job, orderId: id };
+  return { ...job, orderId: (await accept(job.customer, job.offerId)).id };
 }
 
 /** The same job, with its tip's order in place of its booking's. */

@@ -1,34 +1,19 @@
 import { email } from '@oddjobs/core/fields/person';
-import { wordNotification } from '@oddjobs/core/texts/word-notification';
-import type { Selectable } from 'kysely';
 import type { Tx } from '../../context';
 import { lockAnyUser } from '../../features/accounts/users';
 import { notify } from '../../features/notifications/notify';
 import { eraseAccount } from '../../features/personal-data/deletion';
 import { withdrawUser } from '../../features/safety/withdraw-user';
-import type { Users } from '../../platform/database/tables';
 import { enqueue } from '../../platform/queue';
 import { textsIn } from '../../platform/texts';
 import type { Action } from '../action';
 import { fieldRefusal, Refusal } from '../refusal';
+import { tellAndMail } from './tell-and-mail';
 
 async function lockLivingAccount(tx: Tx, userId: string) {
   const user = await lockAnyUser(tx, userId);
   if (user.deletedAt) throw new Refusal('This account has been deleted');
   return user;
-}
-
-/** Someone who is signed out everywhere sees no notification, so these go by mail as well. */
-async function tellOfStanding(
-  tx: Tx,
-  user: Selectable<Users>,
-  kind: 'suspended' | 'reinstated',
-  note: string,
-) {
-  await notify(tx, { userId: user.id, kind, note });
-  const facts = { kind, note, title: null, name: null, amountPaise: null, count: 1 };
-  const { title, body } = wordNotification(textsIn(user.language), facts);
-  await enqueue(tx.db, 'sendMail', { to: user.email, subject: `Odd Jobs: ${title}`, text: body });
 }
 
 export const suspend: Action = {
@@ -40,7 +25,7 @@ export const suspend: Action = {
     if (user.suspendedAt) throw new Refusal('This account is already suspended');
     await tx.db.updateTable('users').set({ suspendedAt: tx.now }).where('id', '=', userId).execute();
     await withdrawUser(tx, user, 'operator');
-    await tellOfStanding(tx, user, 'suspended', note);
+    await tellAndMail(tx, user, 'suspended', note);
     return { summary: 'Suspended the account', userId };
   },
 };
@@ -52,7 +37,7 @@ export const reinstate: Action = {
     const user = await lockLivingAccount(tx, userId);
     if (!user.suspendedAt) throw new Refusal('This account is not suspended');
     await tx.db.updateTable('users').set({ suspendedAt: null }).where('id', '=', userId).execute();
-    await tellOfStanding(tx, user, 'reinstated', note);
+    await tellAndMail(tx, user, 'reinstated', note);
     return { summary: 'Reinstated the account', userId };
   },
 };

@@ -45,9 +45,9 @@ export function App({ device, apiUrl }: { device: Device; apiUrl: string }) {
             <CrashBoundary apiUrl={baseUrl}>
               <OnlineProvider>
                 <SessionScreens apiUrl={baseUrl} launch={launch} />
+                <ToastHost />
               </OnlineProvider>
             </CrashBoundary>
-            <ToastHost />
           </SafeAreaProvider>
         </Translations>
       </SessionContext>

@@ -1,5 +1,5 @@
 import { getJob } from '@oddjobs/core/api/jobs';
-import { searchPlaces } from '@oddjobs/core/api/places';
+import { reversePlace } from '@oddjobs/core/api/places';
 import { expect, test } from 'vitest';
 import { keyOf } from './keys';
 import { createStoredCache, MOST_STORED_CHARACTERS, readStoredAnswers } from './stored-cache';
@@ -16,12 +16,12 @@ function setUp(isSignedIn = () => true) {
 
 const jobKey = (requestId) => keyOf(getJob, { params: { requestId } });
 
-test('keeps the answers used last that fit, and no searches or errors', async () => {
+test('keeps the answers used last that fit, and no pins or errors', async () => {
   const { device, cache } = setUp();
   const data = 'x'.repeat(MOST_STORED_CHARACTERS * 0.4);
   for (const id of ['a', 'b', 'c', 'a']) cache.set(jobKey(id), { data, isValidating: true });
   cache.set(jobKey('d'), { error: new Error('refused') });
-  cache.set(keyOf(searchPlaces, { query: { q: 'MG' } }), { data: [] });
+  cache.set(keyOf(reversePlace, { query: { lat: 12.9, lng: 77.6 } }), { data: [] });
   cache.save();
 
   expect([...(await readStoredAnswers(device))]).toEqual([

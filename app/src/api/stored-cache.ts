@@ -1,4 +1,4 @@
-import { findCity, reversePlace, searchPlaces } from '@oddjobs/core/api/places';
+import { reversePlace } from '@oddjobs/core/api/places';
 import type { Cache, State } from 'swr';
 import type { Device } from '../device/device';
 import { isKeyOf } from './keys';
@@ -9,8 +9,8 @@ const SAVE_DELAY_MS = 1000;
 /** Android cannot read back a stored value over 2 MB, and a Hindi character takes three bytes. */
 export const MOST_STORED_CHARACTERS = 500_000;
 
-/** Each keystroke of a search is a read, and these would crowd out the jobs. */
-const neverStored = [searchPlaces, findCity, reversePlace];
+/** Each move of a pin is a read, and these would crowd out the jobs. */
+const neverStored = [reversePlace];
 
 export type Entries = Map<string, State<unknown>>;
 

@@ -17,6 +17,7 @@ import { safetyScreens } from '../features/safety/routes';
 import { tutorialScreens } from '../features/tutorial/routes';
 import { useSession } from '../session/session';
 import { useTheme } from '../ui/theme';
+import { withdrawRetry } from '../ui/toast';
 import type { Routes, Screens } from './routes';
 import { Tabs } from './tabs';
 
@@ -70,6 +71,7 @@ export function Navigator() {
     <NavigationContainer
       theme={useNavigationTheme()}
       initialState={{ routes }}
+      onStateChange={withdrawRetry}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>

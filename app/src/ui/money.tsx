@@ -40,6 +40,8 @@ function BillLine({ label, paise, total }: Line & { total?: boolean }) {
 /** The total is the sum of the lines, so a bill can't fail to add up. */
 export function Bill({ lines, totalLabel }: { lines: Line[]; totalLabel?: string }) {
   const { t } = useTranslation();
+  const [first, second] = lines;
+  if (first && !second) return <BillLine total {...first} />;
   return (
     <Stack gap="sm">
       {lines.map((line) => (

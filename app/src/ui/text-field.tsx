@@ -6,6 +6,7 @@ import { Field, type Bound, type FieldWording } from './field';
 import { useReveal } from './scroller';
 import { Text } from './text';
 import { TextBox, type TextBoxProps } from './text-box';
+import { withdrawRetry } from './toast';
 
 interface TextFieldProps
   extends
@@ -63,6 +64,7 @@ export function TextField<Values extends FieldValues, Output>({
           ref={input}
           value={typed}
           onChangeText={onChange}
+          onChange={withdrawRetry}
           onBlur={onBlur}
           invalid={invalid}
           aria-describedby={invalid || hint ? noteId : undefined}

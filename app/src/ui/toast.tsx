@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { useOnline } from '../device/online';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
 import { statusTones } from './palette';
@@ -42,6 +43,11 @@ export function hideErrorToast() {
   if (showing?.tone === 'danger') Toast.hide();
 }
 
+/** Retry sends what was submitted, so it must go once that is edited or left. */
+export function withdrawRetry() {
+  if (showing?.onRetry) Toast.hide();
+}
+
 function ToastCard({ tone, message, onRetry }: Note) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -75,9 +81,11 @@ const config: ToastConfig = {
 /** Goes last in the app's root. A Modal covers that one, so each Modal hosts another. */
 export function ToastHost() {
   const { top } = useSafeAreaInsets();
+  // Clear of the Back button, which the offline banner pushes down.
+  const belowHeader = top + TARGET + (useOnline() ? space.md : space.xxxl);
   // A closing sheet hands its toast on to the host beneath it.
   useEffect(() => () => showing && show(showing), []);
-  return <Toast config={config} topOffset={top + TARGET + space.md} type="note" />;
+  return <Toast config={config} topOffset={belowHeader} type="note" />;
 }
 
 const styles = StyleSheet.create({

@@ -35,6 +35,7 @@ export function HelperRecord({ helper, distanceKm }: HelperRecordProps) {
 
 interface HelperCardProps extends HelperRecordProps {
   onPress?: () => unknown;
+  chevron?: boolean;
   footer?: ReactNode;
   children?: ReactNode;
 }

@@ -11,6 +11,7 @@ import { Notice } from '../../ui/notice';
 import { Divided } from '../../ui/section';
 import { Stamp } from '../../ui/stamp';
 import { useHelperSettings, useSetHelperActive } from '../helpers/data';
+import { useNearbyJobs } from '../matching/data';
 import { useEarnings } from '../money/data';
 
 export function PausedNotice() {
@@ -30,13 +31,14 @@ export function PausedNotice() {
 export function HelperShortcuts() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const count = useNearbyJobs().data?.length;
   const owedPaise = useEarnings().data?.owedPaise;
   return (
     <Divided>
       <ListRow
         leading={<Stamp icon={MapPinned} />}
         title={t('matching.nearby.title')}
-        subtitle={t('home.nearbyHint')}
+        subtitle={count ? t('home.nearby', { count }) : t('home.nearbyHint')}
         onPress={() => navigation.navigate('NearbyJobs')}
       />
       {owedPaise ? (

@@ -43,6 +43,8 @@ export function HomeScreen() {
   const loaded = live.loaded && open.loaded;
   const error = live.error ?? open.error;
   const hasJobs = live.hasAny || open.hasAny;
+  // A helper's jobs need the room more than the button does.
+  const pinned = role === 'customer' || (loaded && !hasJobs);
 
   const header = (
     <ClothHeader
@@ -62,12 +64,7 @@ export function HomeScreen() {
   );
 
   return (
-    <Screen
-      gap="lg"
-      header={header}
-      footer={role === 'customer' && requestHelp}
-      onRefresh={refresh.everything}
-    >
+    <Screen gap="lg" header={header} footer={pinned && requestHelp} onRefresh={refresh.everything}>
       <LiveJobs role={role} lists={live} />
       {me?.isHelper && <PausedNotice />}
       <OpenRequests role={role} lists={open} />
@@ -75,17 +72,20 @@ export function HomeScreen() {
       {!loaded && !error && <Skeleton />}
       {loaded && (
         <>
+          {role === 'helper' && <HelperShortcuts />}
           {!hasJobs && <NoJobs />}
           {/* Only someone who is waiting for news has a reason to want alerts. */}
           {(hasJobs || me?.isHelper) && <PushInvitation />}
-          {role === 'customer' && <CategoryGrid />}
-          <Stack>
-            <Divider />
-            {me?.isHelper ? <HelperShortcuts /> : <HelperInvitation />}
-          </Stack>
+          {role === 'customer' && (
+            <Stack gap="sm">
+              <CategoryGrid />
+              <Divider />
+              {me?.isHelper ? <HelperShortcuts /> : <HelperInvitation />}
+            </Stack>
+          )}
         </>
       )}
-      {role === 'helper' && requestHelp}
+      {!pinned && requestHelp}
     </Screen>
   );
 }

@@ -1,10 +1,11 @@
 import type { Job } from '@oddjobs/core/api/jobs';
 import type { Match } from '@oddjobs/core/api/matching';
+import { firstName } from '@oddjobs/core/names';
 import { useTranslation } from 'react-i18next';
-import { Stack } from '../../ui/layout';
-import { Section } from '../../ui/section';
+import { Row, Stack } from '../../ui/layout';
+import { Divided, Section } from '../../ui/section';
 import { AboutSection } from './about-section';
-import { ChatButton } from './chat-button';
+import { ChatIcon } from './chat-button';
 import { activeBids, hasActiveOffer } from './comparison';
 import { BidPanel, MatchRow } from './match-rows';
 import { PlaceSection } from './place-section';
@@ -24,13 +25,17 @@ export function CustomerRequest({ job, matches }: { job: Job; matches: Match[] }
         </Section>
       )}
       {yetToOffer.length > 0 && (
-        <Section title={t('jobs.offers.waiting')}>
-          {yetToOffer.map((match) => (
-            <Stack key={match.id}>
-              <MatchRow match={match} />
-              <ChatButton match={match} />
-            </Stack>
-          ))}
+        <Section title={t('jobs.offers.waiting')} gap="none">
+          <Divided>
+            {yetToOffer.map((match) => (
+              <Row key={match.id}>
+                <Stack grow>
+                  <MatchRow match={match} />
+                </Stack>
+                <ChatIcon match={match} name={firstName(match.helper.name)} />
+              </Row>
+            ))}
+          </Divided>
         </Section>
       )}
       <AboutSection job={job} />

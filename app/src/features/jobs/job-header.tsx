@@ -1,37 +1,21 @@
 import type { Job } from '@oddjobs/core/api/jobs';
 import type { Match } from '@oddjobs/core/api/matching';
 import { isLive } from '@oddjobs/core/job-flow';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
 import { Header } from '../../ui/header';
-import { IconButton } from '../../ui/icon-button';
 import { SafetyMenu } from '../safety/safety-menu';
+import { ChatIcon } from './chat-button';
 import type { NextStep } from './next-step';
 import { otherPerson, useOtherName } from './other-person';
 import { useSafetyActions } from './use-safety-actions';
-
-/** Keeps a live job's chat, and any unread messages, in sight however far the screen is scrolled. */
-function ChatShortcut({ job, matches }: { job: Job; matches: Match[] }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const name = useOtherName(job);
-  const { matchId } = job;
-  if (!matchId || !job.booking || !isLive(job.status)) return null;
-  return (
-    <IconButton
-      icon={MessageCircle}
-      label={t('jobs.writeTo', { name })}
-      count={matches.find(({ id }) => id === matchId)?.unreadCount}
-      onPress={() => navigation.navigate('Chat', { matchId })}
-    />
-  );
-}
 
 export function JobHeader({ job, matches, step }: { job: Job; matches: Match[]; step: NextStep }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const person = otherPerson(job);
+  const name = useOtherName(job);
+  const liveMatch = job.booking && isLive(job.status) && matches.find(({ id }) => id === job.matchId);
   const safetyActions = useSafetyActions(job);
   const othersRequestId = job.role === 'helper' ? job.id : undefined;
   // "Booked" would mislead a helper who is not the one booked.
@@ -43,7 +27,7 @@ export function JobHeader({ job, matches, step }: { job: Job; matches: Match[]; 
       onBack={() => navigation.goBack()}
       actions={
         <>
-          <ChatShortcut job={job} matches={matches} />
+          {liveMatch && <ChatIcon match={liveMatch} name={name} />}
           {person && <SafetyMenu person={person} requestId={othersRequestId} actions={safetyActions} />}
         </>
       }

@@ -16,7 +16,8 @@ import { useWhen } from './use-when';
 function JobHeading({ job }: { job: Job }) {
   const { t } = useTranslation();
   const when = useWhen();
-  const gist = job.booking ? when.agreed(job) : `${t('jobs.about.budget')} ${formatRupees(job.budgetPaise)}`;
+  const time = when.agreed(job) ?? (job.status === 'Booked' && t('jobs.time.none'));
+  const gist = job.booking ? time : `${t('jobs.about.budget')} ${formatRupees(job.budgetPaise)}`;
   return (
     <Row gap="md">
       <CategoryStamp category={job.categoryId} />

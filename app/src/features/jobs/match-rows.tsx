@@ -22,7 +22,12 @@ export function MatchRow({ match: { id, helper, distanceKm, offer } }: { match: 
   const navigation = useAppNavigation();
   const openProfile = () => navigation.navigate('HelperProfile', { helperId: helper.id, matchId: id });
   return (
-    <HelperCard helper={helper} distanceKm={distanceKm} onPress={helper.name ? openProfile : undefined}>
+    <HelperCard
+      helper={helper}
+      distanceKm={distanceKm}
+      chevron={false}
+      onPress={helper.name ? openProfile : undefined}
+    >
       {offer && offer.state !== 'Active' && (
         <Row wrap>
           <Money paise={offer.amountPaise} tone="inkSoft" />

@@ -1,7 +1,7 @@
 import type { MatchReason } from '@oddjobs/core/api/matching';
 import type { Role } from '@oddjobs/core/job-flow';
 import { useTranslation } from 'react-i18next';
-import { Stack } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 
 /** Why two people were matched, worded for the one who reads it. */
@@ -11,11 +11,11 @@ export function MatchReasons({ reasons, role }: { reasons: MatchReason[]; role: 
   // True of every match, so it is said only when there is nothing better.
   const telling = reasons.filter((reason, index) => reason !== 'doesThisWork' || index === 0);
   return (
-    <Stack>
+    <Row wrap align="baseline" style={{ rowGap: 0 }}>
       <Text variant="label" tone="inkSoft">
         {t(`matching.why.${role}.title`)}
       </Text>
       <Text variant="small">{telling.map((reason) => t(`matching.why.${role}.${reason}`)).join(' · ')}</Text>
-    </Stack>
+    </Row>
   );
 }

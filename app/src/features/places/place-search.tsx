@@ -68,6 +68,9 @@ export function PlaceSearch({ ref, pin, onChoose, onNotFound }: PlaceSearchProps
               onPress={() => choose(place)}
             />
           ))}
+          <Text variant="small" tone="inkSoft">
+            {t('places.credit')}
+          </Text>
         </Divided>
       )}
       {searching && !notFound && places.length === 0 && (

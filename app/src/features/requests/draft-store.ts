@@ -5,10 +5,12 @@ import type { Session } from '../../session/session';
 import { userStorage } from '../../session/user-storage';
 import { newDraft, type Draft } from './draft';
 
+const LAST_ADDRESS = 'last-address';
+
 /** Each job that is booked again has a draft of its own, so that none replaces a half-written request. */
 export function draftStore(device: Device, session: StoreApi<Session>, bookAgainFrom = 'new') {
   const name = `request-draft-${bookAgainFrom}`;
-  const storage = createJSONStorage<Draft>(() => userStorage(device.storage, session));
+  const storage = createJSONStorage<Partial<Draft>>(() => userStorage(device.storage, session));
   return {
     async read() {
       const stored = await storage?.getItem(name);
@@ -16,6 +18,11 @@ export function draftStore(device: Device, session: StoreApi<Session>, bookAgain
     },
 
     save: (draft: Draft) => void storage?.setItem(name, { state: draft }),
+
+    readLastAddress: async () => (await storage?.getItem(LAST_ADDRESS))?.state,
+
+    keepAddress: ({ location, addressText }: Draft) =>
+      void storage?.setItem(LAST_ADDRESS, { state: { location, addressText } }),
 
     async discard(draft: Draft) {
       await storage?.removeItem(name);

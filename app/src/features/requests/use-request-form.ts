@@ -30,6 +30,7 @@ export function useRequestForm(
   const post = usePostRequest(form, {
     onDone({ requestId, withoutEdits }) {
       if (withoutEdits) return keepEdits(form.getValues(), requestId);
+      store.keepAddress(form.getValues());
       void store.discard(form.getValues());
       if (navigation.isFocused()) navigation.replace('Matching', { requestId });
     },

@@ -25,7 +25,9 @@ export function useStartingDraft(past: Job | undefined, categoryId: CategoryId |
 
   async function startAfresh(old: Draft | null) {
     if (old) await store.discard(old);
-    setStart({ draft: newDraft(past, categoryId), restored: false });
+    // Most people ask for help at home, time after time.
+    const address = past ? undefined : await store.readLastAddress().catch(() => undefined);
+    setStart({ draft: { ...newDraft(past, categoryId), ...address }, restored: false });
   }
 
   /** Under its old key and id, the server would take the edited draft for a repeat. */

@@ -31,7 +31,7 @@ export const events = {
   workDone: { title: '{{name}} says the work is done', body: 'Check “{{title}}” and tap Complete to pay' },
   completeReminder: {
     title: 'Is the job done?',
-    body: 'Complete “{{title}}” or tell us of a problem, or it will complete by itself',
+    body: 'Complete “{{title}}” or open a dispute, or it will complete by itself',
   },
   completed: { title: 'You earned {{amount}}', body: '“{{title}}” is complete' },
   completedForYou: { title: 'Job completed', body: '{{name}} was paid {{amount}} for “{{title}}”' },

@@ -31,6 +31,8 @@ export const home = {
     countered: '{{name}} suggests {{amount}}',
   },
   owed: '{{amount}} is owed to you',
+  nearby_one: '{{count}} job is waiting for an offer',
+  nearby_other: '{{count}} jobs are waiting for an offer',
   nearbyHint: 'Neighbours who still need an offer',
   paused: { message: "Your work is paused, so you won't get new requests.", resume: 'Resume' },
   invitation: {

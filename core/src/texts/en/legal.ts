@@ -21,14 +21,14 @@ export const legal = {
         heading: 'Prices and payment',
         paragraphs: [
           "The customer pays the helper's offer and a service fee of 10%. The helper gets the whole offer and the whole of any tip, and is responsible for the tax on it.",
-          'We hold the money from booking. It goes to the helper when the customer taps Complete, or 72 hours after work started if nobody has reported a problem.',
+          'We hold the money from booking. It goes to the helper when the customer taps Complete, or 72 hours after work started if nobody has opened a dispute.',
         ],
       },
       {
         heading: 'Cancelling and problems',
         paragraphs: [
           'Either of you can cancel until the helper arrives, and the customer gets everything back, the fee included. A refund goes back the way it was paid.',
-          'From arrival until completion, either of you can report a problem. The money stays held while we read the job and its chat. We then pay the helper, refund the customer or split it.',
+          'From arrival until completion, either of you can open a dispute. The money stays held while we read the job and its chat. We then pay the helper, refund the customer or split it.',
         ],
       },
       {
@@ -128,7 +128,7 @@ export const legal = {
       {
         heading: 'About a job or a person',
         paragraphs: [
-          'Report it in the app, from the job, the profile or the message. That reaches us with all the details. Reporting a problem with a job also keeps its money held.',
+          'Report it in the app, from the job, the profile or the message. That reaches us with all the details. To keep the money for a job held while we look, open a dispute on its page.',
         ],
       },
       {

@@ -45,7 +45,7 @@ export const money = {
   },
   lapsed: {
     title: 'Sent {{total}} for an offer that has ended?',
-    hint: "Tell us the transfer's reference, and we'll send it back",
+    hint: "Tell us the transfer's reference, and we'll return the money",
   },
   claim: {
     view: 'View payment',

@@ -62,7 +62,7 @@ export const offers = {
     title: 'Review offer',
     accept: 'Accept & fund',
     heldTitle: 'Your money is held until the job is done',
-    held: 'The helper is paid when you tap “Complete”, or 72 hours after starting if you report no problem.\nCancel before they arrive and all {{total}} comes back.',
+    held: 'The helper is paid when you tap “Complete”, or 72 hours after starting unless you open a dispute.\nCancel before they arrive and all {{total}} comes back.',
     none: 'No offer yet',
     noneNext: "We'll tell you as soon as there is one.",
     goneNext: 'See the request for where things stand.',

@@ -4,6 +4,7 @@ export const places = {
   search: 'Search for an address',
   searchHint: 'Area, city or PIN code',
   searching: 'Searching…',
+  credit: 'Places from GeoNames (CC BY 4.0) and data.gov.in',
   notFound: "Couldn't find that address, place a pin",
   notFoundWithoutMap: "Couldn't find that address",
   tryPinCode: 'You can also search by the six-digit PIN code.',

@@ -33,7 +33,7 @@ export const events: Translation<typeof english> = {
   },
   completeReminder: {
     title: 'क्या काम हो गया?',
-    body: '“{{title}}” पूरा करें या हमें समस्या बताएँ, वरना यह अपने आप पूरा हो जाएगा',
+    body: '“{{title}}” पूरा करें या विवाद दर्ज करें, वरना यह अपने आप पूरा हो जाएगा',
   },
   completed: { title: 'आपने {{amount}} कमाए', body: '“{{title}}” पूरा हो गया' },
   completedForYou: { title: 'काम पूरा हुआ', body: '“{{title}}” के लिए {{name}} को {{amount}} दिए गए' },

@@ -12,7 +12,7 @@ export const home: Translation<typeof english> = {
     categories: 'इन कामों में मदद लें',
   },
   empty: {
-    firstTime: 'अभी कोई काम नहीं। मदद माँगकर देखें।',
+    firstTime: 'अभी कोई काम नहीं, मदद माँगें।',
     quiet: 'अभी कोई काम चालू नहीं',
     customer: 'फ़ोटो और अपना दाम डालें, हम मदद करने वाले पड़ोसी ढूँढ देंगे।',
     helper: 'पड़ोसियों के अनुरोध आते ही यहाँ दिखेंगे।',
@@ -34,6 +34,8 @@ export const home: Translation<typeof english> = {
     countered: '{{name}} ने {{amount}} सुझाए',
   },
   owed: 'आपके {{amount}} मिलने बाकी हैं',
+  nearby_one: '{{count}} काम पर ऑफ़र का इंतज़ार है',
+  nearby_other: '{{count}} कामों पर ऑफ़र का इंतज़ार है',
   nearbyHint: 'पड़ोसी जिन्हें अभी ऑफ़र नहीं मिला',
   paused: { message: 'आपका काम रुका हुआ है, इसलिए नए अनुरोध नहीं आएँगे।', resume: 'फिर शुरू करें' },
   invitation: {

@@ -74,7 +74,7 @@ export const jobs: Translation<typeof english> = {
     statuses: {
       Pending: 'बाकी',
       Held: 'सुरक्षित',
-      Released: 'भुगतान हुआ',
+      Released: 'जारी हुए',
       Refunded: 'लौटाए गए',
       Failed: 'नहीं हुआ',
     },

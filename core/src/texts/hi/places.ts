@@ -7,6 +7,7 @@ export const places: Translation<typeof english> = {
   search: 'पता खोजें',
   searchHint: 'इलाका, शहर या पिन कोड',
   searching: 'खोज रहे हैं…',
+  credit: 'स्रोत: GeoNames (CC BY 4.0) और data.gov.in',
   notFound: 'यह पता नहीं मिला, नक्शे पर पिन लगाएँ',
   notFoundWithoutMap: 'यह पता नहीं मिला',
   tryPinCode: 'आप छह अंकों के पिन कोड से भी खोज सकते हैं।',

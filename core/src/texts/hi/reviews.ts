@@ -29,7 +29,7 @@ export const reviews: Translation<typeof english> = {
     custom: 'दूसरी रकम',
     amount: 'टिप की रकम',
     upTo: 'ज़्यादा से ज़्यादा {{amount}}',
-    next: 'इसके बाद आप {{amount}} की टिप का भुगतान करेंगे',
+    next: 'इसके बाद {{amount}} की टिप देनी होगी',
     send: 'टिप भेजें',
     sent: 'आपकी {{amount}} की टिप {{name}} को मिल गई',
     onItsWay: 'ट्रांसफ़र की जाँच होते ही आपकी टिप {{name}} को मिल जाएगी',

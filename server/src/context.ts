@@ -5,7 +5,7 @@ import type { PaymentGateway } from './payments/payment-gateway';
 import type { Cipher } from './platform/cipher';
 import type { Clock } from './platform/clock';
 import type { Database, DatabaseSettings } from './platform/database/database';
-import type { Route } from './platform/http/api';
+import type { AdmitUser, Route } from './platform/http/api';
 import type { HttpSettings } from './platform/http/http-server';
 import type { Mailer } from './platform/mail/mailer';
 import type { MediaStore } from './platform/media/media-store';
@@ -36,6 +36,7 @@ export interface Context extends Omit<Parts, 'database' | 'http' | 'sweepsEachMi
   db: Database;
   rates: RateLimits;
   signals: Signals;
+  admitUser: AdmitUser;
   nudgePushes: () => void;
 }
 

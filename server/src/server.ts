@@ -2,7 +2,7 @@ import type { TaskList } from 'graphile-worker';
 import { backOffice } from './backoffice/feature';
 import type { Context, Feature, Parts } from './context';
 import { accounts } from './features/accounts/feature';
-import { admitUser } from './features/accounts/sessions';
+import { createAdmission } from './features/accounts/admission';
 import { chat } from './features/chat/feature';
 import { diagnostics } from './features/diagnostics/feature';
 import { helpers } from './features/helpers/feature';
@@ -74,18 +74,20 @@ export async function buildServer({ database, http: httpSettings, sweepsEachMinu
   const { db, pool } = openDatabase(database);
   const signals = await openSignals(database, log);
   const rates = createRateLimits(pool);
+  const admitUser = createAdmission({ db, clock: parts.clock, rates });
   const context: Context = {
     ...parts,
     log,
     db,
     rates,
     signals,
+    admitUser,
     nudgePushes: createNudge(db, 'sendPushes', log),
   };
 
   const http = await createHttpServer(httpSettings, log);
   const route = createRoute(http, {
-    admitUser: (token) => admitUser(context, token),
+    admitUser,
     admitPublicWrite: (address) => rates.count('publicWritesByAddress', address),
   });
   serveHealth(http, db, httpSettings.drainMs);

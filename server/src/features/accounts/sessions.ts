@@ -1,9 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
-import { refuse } from '@oddjobs/core/errors';
 import { after } from '@oddjobs/core/time';
 import type { ExpressionOrFactory, SqlBool } from 'kysely';
 import type { Context, Tx } from '../../context';
-import { prepared, type Slots } from '../../platform/database/prepared';
 import type { DB } from '../../platform/database/tables';
 import { transact } from '../../platform/transaction';
 
@@ -24,22 +22,6 @@ export async function startSession<User extends { authUid: string }>({ db, now }
     })
     .execute();
   return { token, user };
-}
-
-const findCaller = prepared((db, $: Slots<{ tokenHash: Buffer; now: Date }>) =>
-  db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.authUid', 'sessions.authUid')
-    .select(['users.id as userId', 'sessions.id as sessionId'])
-    .where('tokenHash', '=', $.tokenHash)
-    .where('expiresAt', '>', $.now),
-);
-
-export async function admitUser({ db, clock, rates }: Context, token: string) {
-  const [caller] = await findCaller(db, { tokenHash: hashToken(token), now: clock.now() });
-  if (!caller) refuse('signInRequired');
-  await rates.countCall(caller.userId);
-  return caller;
 }
 
 async function endSessions(tx: Tx, which: ExpressionOrFactory<DB, 'sessions', SqlBool>) {

@@ -5,7 +5,6 @@ import type { Context } from '../../context';
 import { prepared, type Slots } from '../../platform/database/prepared';
 import { obeyInTurn, tell, TRY_AGAIN } from '../../platform/http/socket-line';
 import { EVERY_SOCKET, type Signal } from '../../platform/signals';
-import { admitUser } from '../accounts/sessions';
 import { hasParty } from '../matching/match';
 
 const MOST_SUBSCRIPTIONS = 50;
@@ -40,10 +39,10 @@ function serveSocket(context: Context, seats: Seats, socket: WebSocket) {
   let userId: string | undefined;
 
   async function signIn(token: string) {
-    const { sessionId } = await admitUser(context, token);
+    const { sessionId } = await context.admitUser(token);
     cleanUps.push(hear(sessionId));
     // A sign-out between the first check and the subscription would have gone unheard.
-    ({ userId } = await admitUser(context, token));
+    ({ userId } = await context.admitUser(token));
     cleanUps.push(hear(userId), takeSeat(seats, userId, socket));
     relay({ type: 'ready' });
   }

@@ -22,9 +22,11 @@ type Call<E extends Endpoint> = ParsedInput<E> &
 /** Serves an endpoint. The handler runs once the caller and the input have passed. */
 export type Route = <E extends Endpoint>(endpoint: E, handle: (call: Call<E>) => Promise<Result<E>>) => void;
 
+/** Finds whose token this is, or refuses. */
+export type AdmitUser = (token: string) => Promise<Caller>;
+
 interface Guards {
-  /** Finds whose token this is, or refuses. */
-  admitUser: (token: string) => Promise<Caller>;
+  admitUser: AdmitUser;
   admitPublicWrite: (address: string) => Promise<unknown>;
 }
 

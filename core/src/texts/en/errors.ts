@@ -28,7 +28,7 @@ export const errors = {
   hasLiveJobs: 'Finish or cancel your booked jobs before you delete your account',
   paymentsUnavailable: 'Payments are not available yet',
   tooLarge: 'That is too much to send at once',
-  photoTooLarge: `That photo is too large. The limit is 50 megapixels and ${limits.photoBytes / 2 ** 20} MB`,
+  photoTooLarge: `That photo is too large. Choose one under 16 megapixels and ${limits.photoBytes / 2 ** 20} MB`,
   tooManyTries: 'Too many tries. Wait a little and try again',
   unexpected: 'Something went wrong on our side. Try again',
   unavailable: "We couldn't reach Odd Jobs just now. Try again",

@@ -29,7 +29,7 @@ export const errors: Translation<typeof english> = {
   hasLiveJobs: 'खाता हटाने से पहले अपने बुक हुए काम पूरे करें या रद्द करें',
   paymentsUnavailable: 'भुगतान की सुविधा अभी शुरू नहीं हुई है',
   tooLarge: 'एक बार में इतना नहीं भेजा जा सकता',
-  photoTooLarge: `यह फ़ोटो बहुत बड़ी है। सीमा 50 मेगापिक्सल और ${limits.photoBytes / 2 ** 20} MB है`,
+  photoTooLarge: `यह फ़ोटो बहुत बड़ी है। 16 मेगापिक्सल और ${limits.photoBytes / 2 ** 20} MB से छोटी फ़ोटो चुनें`,
   tooManyTries: 'बहुत बार कोशिश हो चुकी है। थोड़ा रुककर फिर करें',
   unexpected: 'हमारी तरफ़ कुछ गड़बड़ हुई। फिर कोशिश करें',
   unavailable: 'अभी Odd Jobs से संपर्क नहीं हो पाया। फिर कोशिश करें',

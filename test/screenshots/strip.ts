@@ -1,15 +1,14 @@
 import sharp from 'sharp';
 
-export const PHONE = { width: 390, height: 830 };
+export const PHONE = { width: 402, height: 910 };
 export const SCALE = 2;
 
 const BEZEL = 8 * SCALE;
 const CORNER = 30 * SCALE;
-/** Where a phone has its status bar and its home bar. */
-const MARGIN = 12 * SCALE;
+const STATUS_BAR = 8 * SCALE;
 const GAP = 24 * SCALE;
 
-const screen = { width: PHONE.width * SCALE, height: PHONE.height * SCALE + 2 * MARGIN };
+const screen = { width: PHONE.width * SCALE, height: PHONE.height * SCALE + STATUS_BAR };
 const body = { width: screen.width + 2 * BEZEL, height: screen.height + 2 * BEZEL };
 
 const draw = ({ width, height }, shapes) =>
@@ -26,7 +25,7 @@ const casing = draw(
 async function inPhone(screenshot, position) {
   const left = position * (body.width + GAP);
   const rounded = await sharp(screenshot)
-    .extend({ top: MARGIN, bottom: MARGIN, extendWith: 'copy' })
+    .extend({ top: STATUS_BAR, extendWith: 'copy' })
     .composite([{ input: corners, blend: 'dest-in' }])
     .toBuffer();
   return [

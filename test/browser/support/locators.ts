@@ -18,7 +18,10 @@ export const row = (page: Page, words: string | RegExp) => page.getByRole('butto
 export const checkbox = (page: Page, words: string) => page.getByRole('checkbox', { name: words });
 
 export const text = (page: Page, words: string | RegExp) =>
-  page.getByText(words).and(page.locator(':visible:not([aria-hidden="true"] *)'));
+  page
+    .getByText(words)
+    .filter({ visible: true })
+    .locator('xpath=self::*[not(ancestor::*[@aria-hidden="true"])]');
 
 /** Field errors, toasts and the offline banner. */
 export const alerts = (page: Page) => page.getByRole('alert');

@@ -47,8 +47,7 @@ test('eight taps post a request, and Matching shows its helper and then their of
   await page.keyboard.type('Twenty pots need weeding.');
   await radio(page, 'Yard').click();
   await takePhoto(page);
-  await button(page, 'Use my location').click();
-  await expect(text(page, 'Maharashtra')).toBeVisible();
+  await pinOwnPosition(page);
   await field(page, 'Flat, building and landmark').click();
   await page.keyboard.type('Flat 304, Lotus Apartments\n');
   await expect(field(page, 'Budget')).toBeFocused();

@@ -67,7 +67,7 @@ export function HomeScreen() {
     <Screen gap="lg" header={header} footer={pinned && requestHelp} onRefresh={refresh.everything}>
       <LiveJobs role={role} lists={live} />
       {me?.isHelper && <PausedNotice />}
-      <OpenRequests role={role} lists={open} />
+      <OpenRequests role={role} lists={open} live={live} />
       {error && <ErrorState error={error} onRetry={refresh.everything} />}
       {!loaded && !error && <Skeleton />}
       {loaded && (

@@ -5,7 +5,7 @@ import { Button } from '../../ui/button';
 import { Divided, Section } from '../../ui/section';
 import { useUnreadMessages } from '../notifications/data';
 import type { JobLists } from './data';
-import { requestIdOf } from './job-entry';
+import { requestIdOf, type JobEntry } from './job-entry';
 import { LiveJobCard } from './live-job-card';
 import { IncomingRow, OwnRequestRow } from './open-rows';
 
@@ -40,16 +40,22 @@ export function LiveJobs({ role, lists }: SectionProps) {
   );
 }
 
-export function OpenRequests({ role, lists }: SectionProps) {
+export function OpenRequests({ role, lists, live }: SectionProps & { live: JobLists }) {
   const { t } = useTranslation();
   const unreadIn = useUnreadMessages();
+  // Just after a booking, one list may have been read again and the other not yet.
+  const stillOpen = (side: Role) => (entry: JobEntry) => !live[side].items?.some(({ id }) => id === entry.id);
   const rows = {
-    customer: lists.customer.items?.map((request) => (
-      <OwnRequestRow key={request.id} request={request} unreadMessages={unreadIn(request.id)} />
-    )),
-    helper: lists.helper.items?.map((match) => (
-      <IncomingRow key={match.id} match={match} unreadMessages={unreadIn(match.requestId)} />
-    )),
+    customer: lists.customer.items
+      ?.filter(stillOpen('customer'))
+      .map((request) => (
+        <OwnRequestRow key={request.id} request={request} unreadMessages={unreadIn(request.id)} />
+      )),
+    helper: lists.helper.items
+      ?.filter(stillOpen('helper'))
+      .map((match) => (
+        <IncomingRow key={match.id} match={match} unreadMessages={unreadIn(match.requestId)} />
+      )),
   };
   return [role, otherRole(role)]
     .filter((side) => rows[side]?.length)

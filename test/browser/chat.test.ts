@@ -28,7 +28,7 @@ const unreadBy = async (person, matchId) =>
 
 async function openChat(page) {
   await row(page, TITLE).click();
-  await button(page, /^Chat/).click();
+  await button(page, /^Chat/).first().click();
   await expect(field(page, 'Message')).toBeVisible();
   return page;
 }

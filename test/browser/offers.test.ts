@@ -55,7 +55,7 @@ test("in the chat a helper offers, and accepts the customer's price in one tap",
   const job = await jobAt(server, 'Open');
   const ravi = await openJob(openApp, job.helper, job.requestId);
   const asha = await openJob(openApp, job.customer, job.requestId);
-  for (const page of [ravi, asha]) await button(page, 'Chat').click();
+  for (const page of [ravi, asha]) await button(page, /^Chat/).click();
 
   await button(ravi, 'Make offer').click();
   await fill(ravi, { 'Your price': '15,00', Note: 'Soil included' });

@@ -30,7 +30,7 @@ export function ChatIcon({ match: { id, unreadCount }, name }: ChatProps & { nam
     <IconButton
       variant="soft"
       icon={MessageCircle}
-      label={t('jobs.writeTo', { name })}
+      label={t('jobs.chatWith', { name })}
       count={unreadCount}
       onPress={() => navigation.navigate('Chat', { matchId: id })}
     />

@@ -115,7 +115,7 @@ export const jobs = {
     earnings: 'Earnings',
   },
   chat: 'Chat',
-  writeTo: 'Write to {{name}}',
+  chatWith: 'Chat with {{name}}',
   chatUnread: 'Chat · {{count}} new',
   call: 'Call',
   roles: { customer: 'Customer', helper: 'Your helper' },

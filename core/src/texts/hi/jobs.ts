@@ -97,7 +97,7 @@ export const jobs: Translation<typeof english> = {
     earnings: 'कमाई',
   },
   chat: 'चैट',
-  writeTo: '{{name}} को लिखें',
+  chatWith: '{{name}} से चैट करें',
   chatUnread: 'चैट · {{count}} नए',
   call: 'कॉल',
   roles: { customer: 'ग्राहक', helper: 'आपके मददगार' },

@@ -10,7 +10,9 @@ export interface Milestone {
 const usualPath: Status[] = [...liveStatuses, 'Completed'];
 
 /** What has happened since booking and, while the job is live, what is left. */
-export function milestonesOf({ status, timeline }: Pick<Job, 'status' | 'timeline'>): Milestone[] {
+export function milestonesOf({ timeline }: Pick<Job, 'timeline'>): Milestone[] {
+  // The server reads the timeline after the job's status, so it can be a step ahead of that.
+  const status = timeline.at(-1)?.status ?? 'Open';
   const toCome = isLive(status) ? usualPath.slice(usualPath.indexOf(status) + 1) : [];
   return [
     ...timeline.filter((event) => event.status !== 'Open'),

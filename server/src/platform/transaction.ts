@@ -42,3 +42,13 @@ export async function transact<Context extends Scope, Result>(
   for (const effect of effects) effect();
   return result;
 }
+
+/** For an answer made of several queries, so that a commit between two of them cannot make it disagree. */
+export const inOneSnapshot = <Context extends Scope, Result>(
+  context: Context,
+  read: (snapshot: Context) => Promise<Result>,
+) =>
+  context.db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute((db) => read({ ...context, db }));

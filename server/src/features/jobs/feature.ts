@@ -2,7 +2,7 @@ import * as api from '@oddjobs/core/api/jobs';
 import * as payments from '@oddjobs/core/api/payments';
 import type { Feature, Tx } from '../../context';
 import { findOwnOrder } from '../../payments/orders';
-import { transact } from '../../platform/transaction';
+import { inOneSnapshot, transact } from '../../platform/transaction';
 import { arrive, correctPin, openDispute, reportWorkDone, takeStep } from './actions';
 import { lockOwnJob, type OwnJob } from './booking';
 import { readJob } from './job-view';
@@ -24,7 +24,9 @@ export const jobs: Feature = {
         return readJob(tx, userId, params.requestId);
       });
 
-    route(api.getJob, ({ userId, params }) => readJob(context, userId, params.requestId));
+    route(api.getJob, ({ userId, params }) =>
+      inOneSnapshot(context, (snapshot) => readJob(snapshot, userId, params.requestId)),
+    );
     route(api.arrive, (call) => act(call, (tx, job) => arrive(tx, job, call.body)));
     route(api.startJob, (call) => act(call, takeStep('start')));
     route(api.reportWorkDone, (call) => act(call, reportWorkDone));

@@ -5,7 +5,7 @@ import { markPaid } from '@oddjobs/server/features/money/batches';
 import { rejectClaim } from '@oddjobs/server/features/money/transfers';
 import { expect } from '@playwright/test';
 import { aboutOrder, batchRowOf, operate, orderTip, record } from '../api/money/money-scenes';
-import { jobAt } from '../support/scenes';
+import { jobAt, PASSWORD } from '../support/scenes';
 import { test } from './support/fixtures';
 import { alerts, button, field, fill, heading, link, radio, tab, text } from './support/locators';
 import { openJob, showJob } from './support/open-job';
@@ -177,4 +177,9 @@ test('Earnings shows what is held, owed and paid, by week and job by job', async
 
   await operate(server, markPaid, (await batchRowOf(server, helper)).id, '412345678901');
   await expect(button(page, /₹575.*Paid$/)).toBeVisible();
+
+  await button(page, /^Payouts go to/).click();
+  await fill(page, { 'UPI ID': 'ravi@okbank', Password: PASSWORD });
+  await button(page, 'Save').click();
+  await expect(button(page, /^Payouts go to.*@okbank/)).toBeVisible();
 });

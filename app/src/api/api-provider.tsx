@@ -4,7 +4,7 @@ import { SWRConfig } from 'swr';
 import { useDevice } from '../device/device';
 import { isInForeground, watchForeground } from '../device/foreground';
 import { useOnline } from '../device/online';
-import { useSessionStore } from '../session/session';
+import { useIsStillSignedIn, useSessionStore } from '../session/session';
 import { showToast } from '../ui/toast';
 import { ApiContext, connect } from './connection';
 import { LiveUpdates } from './live-updates';
@@ -31,10 +31,10 @@ export function ApiProvider({ apiUrl, token, storedAnswers, children }: Props) {
   const { i18n } = useTranslation();
   const device = useDevice();
   const session = useSessionStore();
+  const isSignedIn = useIsStillSignedIn();
   const online = useOnline();
 
   const [{ api, cache }] = useState(() => {
-    const isSignedIn = () => token !== null && session.getState().token === token;
     function onSessionEnded() {
       if (!isSignedIn()) return;
       const { signOut, isLeaving } = session.getState();

@@ -27,8 +27,9 @@ export function useRefresh() {
   const { cache, mutate } = useSWRConfig();
 
   return useMemo(() => {
+    // SWR rejects once its provider has gone, and a write can outlast a session.
     const where = async (isStale: (key: string) => boolean) => {
-      await Promise.all([...cache.keys()].filter(isStale).map((key) => mutate(key)));
+      await Promise.allSettled([...cache.keys()].filter(isStale).map((key) => mutate(key)));
     };
     return {
       everything: () => where(() => true),
@@ -38,7 +39,7 @@ export function useRefresh() {
       request: (requestId: string) => where((key) => key.includes(requestId) || isKeyOf(aboutRequests, key)),
       /** Shows a write's answer as the answer of a read, with no second call. */
       async put<E extends Endpoint>(endpoint: E, answer: Answer<E>, ...[input]: InputArgument<E>) {
-        await mutate(keyOf(endpoint, input), answer, { revalidate: false });
+        await mutate(keyOf(endpoint, input), answer, { revalidate: false }).catch(() => undefined);
       },
     };
   }, [cache, mutate]);

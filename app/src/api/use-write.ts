@@ -1,56 +1,42 @@
 import { ApiError, errorStatuses } from '@oddjobs/core/errors';
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../device/online';
 import { hideErrorToast, showToast } from '../ui/toast';
 import { useApi, type Api } from './connection';
-import { isTemporary } from './failure';
+import { isOutage } from './failure';
 import { useRefresh } from './use-refresh';
 
 export interface Tools extends Pick<Api, 'call' | 'upload'> {
   refresh: ReturnType<typeof useRefresh>;
-  /** The idempotency key for this intent: the same on every try, until the write succeeds. */
-  keyFor: (intent: unknown) => string;
+  /** The idempotency key: the same for as long as the same input is tried again. */
+  key: string;
 }
-
-type Form<Values extends FieldValues> = Pick<UseFormReturn<Values>, 'getValues' | 'setError'>;
 
 export interface WriteOptions<Result = unknown> {
   /** Runs on success, also when that comes from the toast's Retry. */
   onDone?: (result: Result) => void;
+  /** Navigates after that, unless the user has left: it would then act on whichever screen they are on. */
+  goOn?: (result: Result) => void;
   /** Return true if the screen shows this error itself, and there is then no toast. */
   onError?: (error: ApiError) => boolean;
 }
 
-/** An `onError` that puts the server's problems under the form's fields. `formNames` lists those named otherwise. */
-export const showOnForm =
-  <Values extends FieldValues>(form: Form<Values>, formNames: Partial<Record<string, Path<Values>>> = {}) =>
-  ({ fields = {} }: ApiError) => {
-    const shown = Object.entries(fields)
-      .map(([path, message]) => [formNames[path] ?? path, message] as const)
-      .filter(([path]) => path.replace(/\..*/, '') in form.getValues());
-    shown.forEach(([path, message], index) => {
-      form.setError(path.replace(/\.\d+$/, '') as Path<Values>, { message }, { shouldFocus: index === 0 });
-    });
-    return shown.length > 0;
-  };
-
 /** Runs a write, one at a time. `run` never rejects: a failure becomes a toast, with Retry if that may help. */
 export function useWrite<Result, Input extends unknown[]>(
   perform: (tools: Tools, ...input: Input) => Promise<Result>,
-  { onDone, onError }: WriteOptions<Result> = {},
+  { onDone, goOn, onError }: WriteOptions<Result> = {},
 ) {
   const { t } = useTranslation();
   const { call, upload } = useApi();
   const refresh = useRefresh();
+  const navigation = useNavigation();
   const online = useOnline();
   const [busy, setBusy] = useState(false);
   // Two taps can both land before the render that shows `busy`.
   const running = useRef(false);
-  const keys = useRef<Partial<Record<string, string>>>({});
-
-  const keyFor = (intent: unknown) => (keys.current[JSON.stringify(intent)] ??= crypto.randomUUID());
+  const unsettled = useRef<{ intent: string; key: string }>(undefined);
 
   function explain(failure: unknown, retry: () => Promise<void>) {
     const error = failure instanceof ApiError ? failure : new ApiError('unexpected');
@@ -62,7 +48,7 @@ export function useWrite<Result, Input extends unknown[]>(
     const [problem] = Object.values(error.fields ?? {});
     showToast.error(
       t(problem ? `problems.${problem}` : `errors.${error.code}`),
-      isTemporary(error) ? retry : undefined,
+      isOutage(error) ? retry : undefined,
     );
   }
 
@@ -71,10 +57,14 @@ export function useWrite<Result, Input extends unknown[]>(
     running.current = true;
     setBusy(true);
     hideErrorToast();
+    // Only the last key is kept: back at an earlier input, its old key would leave the later one standing.
+    const intent = JSON.stringify(input);
+    if (unsettled.current?.intent !== intent) unsettled.current = { intent, key: crypto.randomUUID() };
     try {
-      const result = await perform({ call, upload, refresh, keyFor }, ...input);
-      keys.current = {};
+      const result = await perform({ call, upload, refresh, key: unsettled.current.key }, ...input);
+      unsettled.current = undefined;
       onDone?.(result);
+      if (navigation.isFocused()) goOn?.(result);
     } catch (failure) {
       explain(failure, () => run(...input));
     } finally {

@@ -81,9 +81,10 @@ export interface Device {
     /** Gives the URI of a copy that outlives a restart, until it is discarded or the user signs out. */
     keep: (uri: string) => Promise<string>;
     discard: (keptUri: string) => void;
-    discardAll: () => void;
     upload: (uri: string, upload: Upload) => Promise<{ status: number; body: string }>;
   };
+  /** Removes every photo and shared file that the app has written. */
+  eraseFiles: () => void;
   /** Null in a build that is not set up for push. */
   push: {
     /** Once it is `refused`, only the phone's settings can change it. */

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { watchCrashes } from './crashes';
 import { DateTimeInput } from './date-time-input';
 import type { Device } from './device';
+import { eraseFiles } from './files';
 import { language } from './language';
 import { openUrl } from './links';
 import { locate } from './location';
@@ -35,6 +36,7 @@ export const phone: Device = {
   DateTimeInput,
   picker,
   photos,
+  eraseFiles,
   push: build.eas?.projectId ? createPush(build.eas.projectId) : null,
   shareFile,
   shareText,

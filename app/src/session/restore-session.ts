@@ -8,16 +8,17 @@ const STORAGE_KEY = 'session';
 
 const signedOut = { token: null, userId: null, role: 'customer', isNewcomer: false } as const;
 
-async function eraseUserData({ tokenStore, storage, photos, push }: Device) {
+async function eraseUserData({ tokenStore, storage, eraseFiles, push }: Device) {
   const keys = (await storage.getAllKeys()).filter((key) => key !== STORAGE_KEY);
-  await Promise.all([
+  // One that fails must not spare the rest.
+  await Promise.allSettled([
     tokenStore.erase(),
     ...keys.map((key) => storage.removeItem(key)),
     Image.clearMemoryCache(),
     Image.clearDiskCache(),
     push?.dismissAll(),
   ]);
-  photos.discardAll();
+  eraseFiles();
 }
 
 const createSession = (device: Device) =>

@@ -1,6 +1,7 @@
 import type { User } from '@oddjobs/core/api/accounts';
 import type { Role } from '@oddjobs/core/job-flow';
 import type { Language } from '@oddjobs/core/texts/languages';
+import { useState } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 import { useDevice } from '../device/device';
 import { requiredContext } from '../required-context';
@@ -29,6 +30,13 @@ export interface Session {
 export const [SessionContext, useSessionStore] = requiredContext<StoreApi<Session>>('Session');
 
 export const useSession = <Part>(select: (session: Session) => Part) => useStore(useSessionStore(), select);
+
+/** Gives a check that the session in which the caller mounted has not ended since. */
+export function useIsStillSignedIn() {
+  const session = useSessionStore();
+  const [token] = useState(session.getState().token);
+  return () => token !== null && session.getState().token === token;
+}
 
 export function useLanguage() {
   const device = useDevice();

@@ -4,17 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from './confirm-dialog';
 
 const BACKWARDS = ['GO_BACK', 'POP'];
+const SAVED = { saved: true };
 
-/**
- * Asks before a back button or a swipe throws away what was typed.
- * A screen that has saved leaves by `popTo` or `replace`, which pass.
- */
+/** Goes back past the guard, for a form that has just been saved. */
+export function useGoBackSaved() {
+  const navigation = useNavigation();
+  return () => navigation.dispatch({ type: 'GO_BACK', payload: SAVED });
+}
+
+/** Asks before a back button or a swipe throws away what was typed. */
 export function DiscardGuard({ unsaved }: { unsaved: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [wayOut, setWayOut] = useState<NavigationAction>();
   usePreventRemove(unsaved, ({ data: { action } }) =>
-    BACKWARDS.includes(action.type) ? setWayOut(action) : navigation.dispatch(action),
+    BACKWARDS.includes(action.type) && action.payload !== SAVED
+      ? setWayOut(action)
+      : navigation.dispatch(action),
   );
   if (!wayOut) return null;
   return (

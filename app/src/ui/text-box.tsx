@@ -22,6 +22,8 @@ const kinds = {
   newPassword: { ...verbatim, autoComplete: 'new-password' },
   oneTimeCode: { inputMode: 'numeric', autoComplete: 'one-time-code' },
   digits: { inputMode: 'numeric', autoComplete: 'off' },
+  // These have the slash, which a number pad lacks.
+  date: { keyboardType: Platform.OS === 'android' ? 'phone-pad' : 'numbers-and-punctuation' },
   rupees: { inputMode: 'decimal', autoComplete: 'off' },
   upiId: { ...verbatim, inputMode: 'email', autoComplete: 'off' },
   capitals: { ...verbatim, autoCapitalize: 'characters', autoComplete: 'off' },

@@ -36,6 +36,7 @@ export const createBrowserDevice = (devServer: Client, tileUrl: string | undefin
   DateTimeInput,
   picker,
   photos,
+  eraseFiles: () => undefined,
   push,
   shareFile,
   shareText,

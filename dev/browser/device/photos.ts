@@ -9,7 +9,6 @@ export const photos: Device['photos'] = {
     return `data:image/jpeg;base64,${btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''))}`;
   },
   discard: () => undefined,
-  discardAll: () => undefined,
 
   async upload(uri, { url, headers, signal, onProgress }) {
     const body = await blobAt(uri);

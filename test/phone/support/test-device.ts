@@ -1,7 +1,7 @@
 import { watchCrashes } from '@oddjobs/app/src/device/crashes';
 import type { Device } from '@oddjobs/app/src/device/device';
+import { eraseFiles } from '@oddjobs/app/src/device/files';
 import { openUrl } from '@oddjobs/app/src/device/links';
-import { photos } from '@oddjobs/app/src/device/photos';
 import { shareFile, shareText } from '@oddjobs/app/src/device/sharing';
 import { Platform } from 'react-native';
 import { photoUri } from './server';
@@ -40,7 +40,6 @@ export function newDevice(parts: Partial<Device> = {}): Device {
       resize: async ({ uri }) => uri,
     },
     photos: {
-      ...photos,
       keep: async (uri) => uri,
       discard: () => undefined,
       async upload(uri, { url, headers }) {
@@ -48,6 +47,7 @@ export function newDevice(parts: Partial<Device> = {}): Device {
         return { status: response.status, body: await response.text() };
       },
     },
+    eraseFiles,
     push: null,
     shareFile,
     shareText,

@@ -25,7 +25,7 @@ export function BirthdayField<Values extends FieldValues, Output>(props: Props<V
   return (
     <TextField
       optional
-      keyboardType="numbers-and-punctuation"
+      kind="date"
       label={t('accounts.fields.birthday')}
       hint={t('accounts.fields.birthdayHint')}
       {...props}

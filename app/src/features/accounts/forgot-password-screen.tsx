@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { requestResetCode } from '@oddjobs/core/api/accounts';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { showOnForm } from '../../api/use-write';
+import { showOnForm } from '../../api/show-on-form';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/button';
 import { Header } from '../../ui/header';
@@ -15,7 +15,7 @@ export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotP
   const { t } = useTranslation();
   const form = useForm({ resolver: zodResolver(requestResetCode.body), defaultValues: route.params });
   const send = useRequestResetCode({
-    onDone: ({ email }) => navigation.navigate('ResetPassword', { email }),
+    goOn: ({ email }) => navigation.navigate('ResetPassword', { email }),
     onError: showOnForm(form),
   });
   const submit = form.handleSubmit((body) => send.run(body));

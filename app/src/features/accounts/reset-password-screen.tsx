@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { resetPassword } from '@oddjobs/core/api/accounts';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { showOnForm } from '../../api/use-write';
+import { showOnForm } from '../../api/show-on-form';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/button';
 import { Header } from '../../ui/header';

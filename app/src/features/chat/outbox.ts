@@ -62,9 +62,8 @@ export function createOutbox({ api, storage, discardPhoto, onStored }: Parts) {
       remove(outgoing);
       return true;
     } catch (error) {
-      const code = codeOf(error);
-      const temporary = isTemporary(error) || code === 'tooManyTries';
-      update(id, { failure: { code, temporary } });
+      const temporary = isTemporary(error);
+      update(id, { failure: { code: codeOf(error), temporary } });
       return !temporary;
     }
   }

@@ -4,8 +4,7 @@ import { useApi } from '../../api/connection';
 import { useDevice } from '../../device/device';
 import { useOnline } from '../../device/online';
 import { requiredContext } from '../../required-context';
-import { useSessionStore } from '../../session/session';
-import { userStorage } from '../../session/user-storage';
+import { useUserStorage } from '../../session/user-storage';
 import { useAddMessage } from './data';
 import { createDrafts } from './drafts';
 import { createOutbox } from './outbox';
@@ -22,18 +21,15 @@ export { useUnsent };
 /** Stands above the screens, so that a message still goes when its chat is no longer open. */
 export function UnsentProvider({ children }: PropsWithChildren) {
   const api = useApi();
-  const device = useDevice();
-  const session = useSessionStore();
+  const { photos } = useDevice();
+  const storage = useUserStorage();
   const online = useOnline();
   const onStored = useAddMessage();
 
-  const [unsent] = useState(() => {
-    const storage = userStorage(device.storage, session);
-    return {
-      outbox: createOutbox({ api, storage, discardPhoto: device.photos.discard, onStored }),
-      drafts: createDrafts(storage),
-    };
-  });
+  const [unsent] = useState(() => ({
+    outbox: createOutbox({ api, storage, discardPhoto: photos.discard, onStored }),
+    drafts: createDrafts(storage),
+  }));
 
   useEffect(() => {
     if (!online) return;

@@ -24,8 +24,8 @@ const useSaveSetting = <Change>(
   save: (call: Client, change: Change, key: string) => Promise<HelperSettings>,
   options?: WriteOptions,
 ) =>
-  useWrite(async ({ call, refresh, keyFor }, change: Change) => {
-    const settings = await save(call, change, keyFor(change));
+  useWrite(async ({ call, refresh, key }, change: Change) => {
+    const settings = await save(call, change, key);
     await refresh.reads(getMe, getHelperProfile, listNearbyJobs, getEarnings);
     // Last, since a wizard that was resumed shows the next step as soon as this is known.
     await refresh.put(getHelperSettings, settings);

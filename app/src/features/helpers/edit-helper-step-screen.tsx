@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
+import { useGoBackSaved } from '../../ui/discard-guard';
 import { Header } from '../../ui/header';
 import { showToast } from '../../ui/toast';
 import { StepForm } from './steps/step-form';
@@ -12,10 +13,8 @@ export function EditHelperStepScreen({ navigation, route }: ScreenProps<'EditHel
       step={step}
       header={<Header title={t(`helpers.${step}.name`)} onBack={() => navigation.goBack()} />}
       submitLabel={t('common.save')}
-      onSaved={() => {
-        showToast.success(t('common.saved'));
-        navigation.popTo('HelperSettings');
-      }}
+      onSaved={() => showToast.success(t('common.saved'))}
+      goOn={useGoBackSaved()}
     />
   );
 }

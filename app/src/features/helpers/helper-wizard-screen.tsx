@@ -39,16 +39,22 @@ export function HelperWizardScreen({ navigation, route }: ScreenProps<'HelperWiz
     navigation.goBack();
   }
 
-  function goOn() {
-    if (next) {
-      navigation.setParams({ step });
-      navigation.push('HelperWizard', { step: next });
-    } else {
-      setRole('helper');
-      showToast.success(t('helpers.wizard.done'));
-      navigation.popTo('Tabs', { screen: 'Home' });
-    }
-  }
+  const ending = next
+    ? {
+        submitLabel: t('common.continue'),
+        goOn() {
+          navigation.setParams({ step });
+          navigation.push('HelperWizard', { step: next });
+        },
+      }
+    : {
+        submitLabel: t('helpers.wizard.finish'),
+        onSaved() {
+          setRole('helper');
+          showToast.success(t('helpers.wizard.done'));
+        },
+        goOn: () => navigation.popTo('Tabs', { screen: 'Home' }),
+      };
 
   return (
     <StepForm
@@ -69,8 +75,7 @@ export function HelperWizardScreen({ navigation, route }: ScreenProps<'HelperWiz
         />
       }
       progress={<StepProgress step={index + 1} total={onboardingSteps.length} />}
-      submitLabel={t(next ? 'common.continue' : 'helpers.wizard.finish')}
-      onSaved={goOn}
+      {...ending}
     />
   );
 }

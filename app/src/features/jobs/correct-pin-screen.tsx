@@ -4,10 +4,10 @@ import { point } from '@oddjobs/core/fields/common';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { showOnForm } from '../../api/use-write';
-import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { showOnForm } from '../../api/show-on-form';
+import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/button';
-import { DiscardGuard } from '../../ui/discard-guard';
+import { DiscardGuard, useGoBackSaved } from '../../ui/discard-guard';
 import { FormField } from '../../ui/field';
 import { Header } from '../../ui/header';
 import { Loaded } from '../../ui/loaded';
@@ -28,16 +28,13 @@ function AddressForm({
   header: ReactNode;
 }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const form = useForm({
     resolver: zodResolver(addressForm),
     defaultValues: { pin: { lat, lng }, addressText: addressText ?? '' },
   });
   const correct = useCorrectPin(requestId, {
-    onDone() {
-      showToast.success(t('jobs.pin.saved'));
-      navigation.popTo('Job', { requestId });
-    },
+    onDone: () => showToast.success(t('jobs.pin.saved')),
+    goOn: useGoBackSaved(),
     onError: showOnForm(form),
   });
   const submit = form.handleSubmit(({ pin, ...line }) => correct.run({ ...pin, ...line }));

@@ -59,12 +59,12 @@ export const useCorrectPin = jobAction(({ call, params }, body: Input<typeof api
   call(api.correctPin, { params, body }),
 );
 
-export const useOpenDispute = jobAction(({ call, params, keyFor }, reason: string) =>
-  call(api.openDispute, { params, body: { reason, key: keyFor(reason) } }),
+export const useOpenDispute = jobAction(({ call, params, key }, reason: string) =>
+  call(api.openDispute, { params, body: { reason, key } }),
 );
 
-export const useProposeTime = jobAction(({ call, params, keyFor }, startsAt: string) =>
-  call(api.proposeTime, { params, body: { startsAt, key: keyFor(startsAt) } }),
+export const useProposeTime = jobAction(({ call, params, key }, startsAt: string) =>
+  call(api.proposeTime, { params, body: { startsAt, key } }),
 );
 
 export const useAnswerTime = jobAction(({ call, params }, proposalId: string, accept: boolean) =>
@@ -78,8 +78,8 @@ export const usePass = (requestId: string, options: WriteOptions) =>
   }, options);
 
 export const useRepost = (requestId: string, options: WriteOptions<Answer<typeof repostRequest>>) =>
-  useWrite(async ({ call, refresh, keyFor }) => {
-    const posted = await call(repostRequest, { params: { requestId }, body: { key: keyFor(requestId) } });
+  useWrite(async ({ call, refresh, key }) => {
+    const posted = await call(repostRequest, { params: { requestId }, body: { key } });
     await refresh.put(listRequestMatches, posted.matches, { params: { requestId: posted.id } });
     void refresh.request(requestId);
     return posted;

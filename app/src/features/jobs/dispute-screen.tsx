@@ -4,10 +4,10 @@ import { lengths } from '@oddjobs/core/limits';
 import Scale from 'lucide-react-native/icons/scale';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { showOnForm } from '../../api/use-write';
+import { showOnForm } from '../../api/show-on-form';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/button';
-import { DiscardGuard } from '../../ui/discard-guard';
+import { DiscardGuard, useGoBackSaved } from '../../ui/discard-guard';
 import { Header } from '../../ui/header';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
@@ -22,10 +22,8 @@ export function DisputeScreen({ navigation, route: { params } }: ScreenProps<'Di
     defaultValues: { reason: '' },
   });
   const dispute = useOpenDispute(params.requestId, {
-    onDone() {
-      showToast.success(t('jobs.dispute.sent'));
-      navigation.popTo('Job', params);
-    },
+    onDone: () => showToast.success(t('jobs.dispute.sent')),
+    goOn: useGoBackSaved(),
     onError: showOnForm(form),
   });
   const submit = form.handleSubmit(({ reason }) => dispute.run(reason));

@@ -67,10 +67,8 @@ export function PassRow({ requestId, matchId }: { requestId: string; matchId: st
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const pass = usePass(requestId, {
-    onDone() {
-      showToast.success(t('jobs.pass.done'));
-      navigation.popTo('Tabs', { screen: 'Home' });
-    },
+    onDone: () => showToast.success(t('jobs.pass.done')),
+    goOn: () => navigation.popTo('Tabs', { screen: 'Home' }),
   });
   return (
     <WayOut

@@ -83,7 +83,7 @@ function Complete({ job, label }: ActionProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const complete = useComplete(job.id, {
-    onDone: () => navigation.navigate('Review', { requestId: job.id }),
+    goOn: () => navigation.navigate('Review', { requestId: job.id }),
   });
   const facts = { name: useOtherName(job), amount: formatRupees(job.booking?.payment.amountPaise ?? 0) };
   const consequence = job.booking?.dispute ? 'jobs.footer.paysAndSettles' : 'jobs.footer.pays';
@@ -110,7 +110,7 @@ function BookAgain({ job, label }: ActionProps) {
 
 function Repost({ job, label }: ActionProps) {
   const navigation = useAppNavigation();
-  const repost = useRepost(job.id, { onDone: ({ id }) => navigation.replace('Matching', { requestId: id }) });
+  const repost = useRepost(job.id, { goOn: ({ id }) => navigation.replace('Matching', { requestId: id }) });
   return <Button label={label} {...repost.state} onPress={repost.run} />;
 }
 

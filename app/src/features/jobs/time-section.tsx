@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { showOnForm } from '../../api/use-write';
+import { showOnForm } from '../../api/show-on-form';
 import { useDevice } from '../../device/device';
 import { Button } from '../../ui/button';
 import { FormField } from '../../ui/field';

@@ -9,8 +9,8 @@ export const useRequestMatches = (requestId: string) =>
 export const useNearbyJobs = (categoryId?: CategoryId) => useRead(listNearbyJobs, { query: { categoryId } });
 
 export const useVolunteer = (requestId: string, options: WriteOptions) =>
-  useWrite(async ({ call, refresh, keyFor }) => {
-    const thread = await call(volunteer, { params: { requestId }, body: { key: keyFor(requestId) } });
+  useWrite(async ({ call, refresh, key }) => {
+    const thread = await call(volunteer, { params: { requestId }, body: { key } });
     await refresh.put(getThread, thread, { params: { matchId: thread.id } });
     void refresh.request(requestId);
   }, options);

@@ -17,7 +17,7 @@ export function NearbyJobRow({ job }: { job: NearbyJob }) {
   const format = useFormat();
   const { now } = useDevice();
   const navigation = useAppNavigation();
-  const volunteer = useVolunteer(job.id, { onDone: () => navigation.navigate('Job', { requestId: job.id }) });
+  const volunteer = useVolunteer(job.id, { goOn: () => navigation.navigate('Job', { requestId: job.id }) });
   const when =
     job.preferredStart && job.preferredEnd
       ? format.timeWindow(job.preferredStart, job.preferredEnd, now())

@@ -43,8 +43,8 @@ export const useConfirmOrder = (orderId: string, options: WriteOptions) =>
   }, options);
 
 export const useClaimTransfer = (order: Order, options: WriteOptions) =>
-  useWrite(async ({ call, refresh, keyFor }, reference: string) => {
-    await call(claimTransfer, { params: { orderId: order.id }, body: { reference, key: keyFor(reference) } });
+  useWrite(async ({ call, refresh, key }, reference: string) => {
+    await call(claimTransfer, { params: { orderId: order.id }, body: { reference, key } });
     await refresh.request(order.requestId);
   }, options);
 

@@ -5,7 +5,7 @@ import { formatRupees } from '@oddjobs/core/money';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { showOnForm } from '../../api/use-write';
+import { showOnForm } from '../../api/show-on-form';
 import { Button } from '../../ui/button';
 import { Stack } from '../../ui/layout';
 import { Section } from '../../ui/section';

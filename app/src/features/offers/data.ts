@@ -21,8 +21,8 @@ export function useAwaitsTransfer(requestId: string | undefined, offerId: string
 }
 
 export const useMakeOffer = (matchId: string, requestId: string, options?: WriteOptions) =>
-  useWrite(async ({ call, refresh, keyFor }, terms: Terms) => {
-    await call(makeOffer, { params: { matchId }, body: { ...terms, key: keyFor(terms) } });
+  useWrite(async ({ call, refresh, key }, terms: Terms) => {
+    await call(makeOffer, { params: { matchId }, body: { ...terms, key } });
     await refresh.request(requestId);
   }, options);
 
@@ -37,9 +37,8 @@ export const useEndOffer = ({ offer, requestId }: OfferOnRequest, options: Write
   }, options);
 
 export const useCounterOffer = ({ offer, requestId }: OfferOnRequest, options: WriteOptions) =>
-  useWrite(async ({ call, refresh, keyFor }, amountPaise: number) => {
-    const body = { amountPaise, key: keyFor([offer.id, amountPaise]) };
-    await call(counterOffer, { params: { offerId: offer.id }, body });
+  useWrite(async ({ call, refresh, key }, amountPaise: number) => {
+    await call(counterOffer, { params: { offerId: offer.id }, body: { amountPaise, key } });
     await refresh.request(requestId);
   }, options);
 
@@ -49,7 +48,7 @@ export interface Acceptance {
 }
 
 export const useAcceptOffer = (options: WriteOptions<Acceptance>) =>
-  useWrite(async ({ call, keyFor }, offerId: string) => {
-    const order = await call(createBookingOrder, { params: { offerId }, body: { key: keyFor(offerId) } });
+  useWrite(async ({ call, key }, offerId: string) => {
+    const order = await call(createBookingOrder, { params: { offerId }, body: { key } });
     return { offerId, order };
   }, options);

@@ -3,15 +3,15 @@ import type { Thread } from '@oddjobs/core/api/matching';
 import { lengths } from '@oddjobs/core/limits';
 import { billFor, formatRupees } from '@oddjobs/core/money';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { showOnForm } from '../../api/use-write';
+import { showOnForm } from '../../api/show-on-form';
 import { useDevice } from '../../device/device';
-import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/routes';
 import { NoJobsArt } from '../../ui/art/vignettes';
 import { Button } from '../../ui/button';
-import { DiscardGuard } from '../../ui/discard-guard';
+import { DiscardGuard, useGoBackSaved } from '../../ui/discard-guard';
 import { FormField } from '../../ui/field';
 import { useFormat } from '../../ui/format';
 import { Header } from '../../ui/header';
@@ -42,7 +42,6 @@ function OfferForm({ thread, header }: { thread: Thread; header: ReactNode }) {
   const { t } = useTranslation();
   const { now } = useDevice();
   const format = useFormat();
-  const navigation = useAppNavigation();
   const { budgetPaise, preferredStart, preferredEnd } = thread.request;
   const preferred = preferredStart && preferredEnd && format.timeWindow(preferredStart, preferredEnd, now());
   const [replaced] = useState(activeOffer(thread));
@@ -52,17 +51,11 @@ function OfferForm({ thread, header }: { thread: Thread; header: ReactNode }) {
     defaultValues: startingTerms(thread, now()),
   });
   const typed = useWatch({ control: form.control, name: 'amountPaise' });
-  const [sent, setSent] = useState(false);
   const send = useMakeOffer(thread.id, thread.requestId, {
+    goOn: useGoBackSaved(),
     onError: showOnForm(form),
-    onDone: () => setSent(true),
   });
   const submit = form.handleSubmit((terms) => send.run(terms));
-
-  // Only after the render that lifts the guard.
-  useEffect(() => {
-    if (sent && navigation.isFocused()) navigation.goBack();
-  }, [sent, navigation]);
 
   return (
     <Screen
@@ -105,7 +98,7 @@ function OfferForm({ thread, header }: { thread: Thread; header: ReactNode }) {
       <Text variant="small" tone="inkSoft">
         {t('offers.make.lasts')}
       </Text>
-      <DiscardGuard unsaved={form.formState.isDirty && !sent} />
+      <DiscardGuard unsaved={form.formState.isDirty} />
     </Screen>
   );
 }

@@ -11,7 +11,7 @@ import { Camera } from './camera';
 const MOST_PIXELS = 12_032 * 9024;
 
 interface Options {
-  /** Gets each photo as a resized local JPEG. */
+  /** Gets each photo as a resized local JPEG. It may reject if there is no room to keep it. */
   onPicked: (uri: string) => unknown;
   facing?: CameraType;
   /** How many may be chosen from the gallery at once. */
@@ -33,7 +33,8 @@ export function usePhotoPicker({ onPicked, facing = 'back', most = 1 }: Options)
     await picker
       .resize({ uri })
       .then(onPicked, refuseFile)
-      .finally(() => setBusy(false));
+      .catch(() => showToast.error(t('photos.notKept')));
+    setBusy(false);
   }
 
   async function chooseFiles() {

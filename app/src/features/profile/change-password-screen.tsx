@@ -2,9 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { changePassword } from '@oddjobs/core/api/accounts';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { showOnForm } from '../../api/use-write';
+import { showOnForm } from '../../api/show-on-form';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/button';
+import { useGoBackSaved } from '../../ui/discard-guard';
 import { FooterNote } from '../../ui/footer-note';
 import { Header } from '../../ui/header';
 import { Screen } from '../../ui/screen';
@@ -20,10 +21,8 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
     defaultValues: { password: '', newPassword: '' },
   });
   const change = useChangePassword({
-    onDone() {
-      showToast.success(t('accounts.reset.done'));
-      navigation.popTo('Tabs');
-    },
+    onDone: () => showToast.success(t('accounts.reset.done')),
+    goOn: useGoBackSaved(),
     onError: showOnForm(form),
   });
   const submit = form.handleSubmit((passwords) => change.run(passwords));

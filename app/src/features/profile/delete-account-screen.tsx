@@ -3,7 +3,7 @@ import { deleteAccount } from '@oddjobs/core/api/personal-data';
 import { wordLegalPage } from '@oddjobs/core/texts/word-legal-page';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { showOnForm } from '../../api/use-write';
+import { showOnForm } from '../../api/show-on-form';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/button';
 import { Header } from '../../ui/header';

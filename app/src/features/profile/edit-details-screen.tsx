@@ -3,11 +3,11 @@ import type { User } from '@oddjobs/core/api/accounts';
 import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { showOnForm } from '../../api/use-write';
+import { showOnForm } from '../../api/show-on-form';
 import { useDevice } from '../../device/device';
-import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/button';
-import { DiscardGuard } from '../../ui/discard-guard';
+import { DiscardGuard, useGoBackSaved } from '../../ui/discard-guard';
 import { FormField } from '../../ui/field';
 import { Header } from '../../ui/header';
 import { Loaded } from '../../ui/loaded';
@@ -23,16 +23,13 @@ import { detailsSchema, isNewEmail, typedDetails } from './details-form';
 function DetailsForm({ me, header }: { me: User; header: ReactNode }) {
   const { t } = useTranslation();
   const { now } = useDevice();
-  const navigation = useAppNavigation();
   const [uploading, setUploading] = useState(false);
   const form = useForm({ resolver: zodResolver(detailsSchema(me, now)), defaultValues: typedDetails(me) });
   const { control, setFocus } = form;
   const needsPassword = isNewEmail(me, useWatch({ control, name: 'email' }));
   const save = useUpdateDetails({
-    onDone() {
-      showToast.success(t('common.saved'));
-      navigation.popTo('Tabs');
-    },
+    onDone: () => showToast.success(t('common.saved')),
+    goOn: useGoBackSaved(),
     onError: showOnForm(form),
   });
   const submit = form.handleSubmit((details) => save.run(details));

@@ -1,16 +1,13 @@
-import type { StoreApi } from 'zustand';
-import { createJSONStorage } from 'zustand/middleware';
+import { createJSONStorage, type StateStorage } from 'zustand/middleware';
 import type { Device } from '../../device/device';
-import type { Session } from '../../session/session';
-import { userStorage } from '../../session/user-storage';
 import { newDraft, type Draft } from './draft';
 
 const LAST_ADDRESS = 'last-address';
 
 /** Each job that is booked again has a draft of its own, so that none replaces a half-written request. */
-export function draftStore(device: Device, session: StoreApi<Session>, bookAgainFrom = 'new') {
+export function draftStore(userStorage: StateStorage, photos: Device['photos'], bookAgainFrom = 'new') {
   const name = `request-draft-${bookAgainFrom}`;
-  const storage = createJSONStorage<Partial<Draft>>(() => userStorage(device.storage, session));
+  const storage = createJSONStorage<Partial<Draft>>(() => userStorage);
   return {
     async read() {
       const stored = await storage?.getItem(name);
@@ -26,7 +23,7 @@ export function draftStore(device: Device, session: StoreApi<Session>, bookAgain
 
     async discard(draft: Draft) {
       await storage?.removeItem(name);
-      for (const { uri } of draft.photos) device.photos.discard(uri);
+      for (const { uri } of draft.photos) photos.discard(uri);
     },
   };
 }

@@ -2,16 +2,13 @@ import { createRequestUpload } from '@oddjobs/core/api/photos';
 import { limits } from '@oddjobs/core/limits';
 import { after } from '@oddjobs/core/time';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/connection';
 import { codeOf } from '../../api/failure';
 import { useDevice } from '../../device/device';
-import { showToast } from '../../ui/toast';
 import { draftPhoto, withoutUploads, type DraftForm, type DraftPhoto } from './draft';
 
 /** Edits a draft's photos, starting with copies of `pastUrls`. */
 export function useDraftPhotos(form: DraftForm, pastUrls: string[]) {
-  const { t } = useTranslation();
   const { call, photoSource } = useApi();
   const device = useDevice();
   const [copying, setCopying] = useState(pastUrls.length > 0);
@@ -21,8 +18,7 @@ export function useDraftPhotos(form: DraftForm, pastUrls: string[]) {
     form.setValue('photos', edit(form.getValues('photos')));
 
   async function add(uri: string) {
-    const kept = await device.photos.keep(uri).catch(() => undefined);
-    if (!kept) return showToast.error(t('photos.notKept'));
+    const kept = await device.photos.keep(uri);
     if (form.getValues('photos').length >= limits.requestPhotos.max) return device.photos.discard(kept);
     change((photos) => [...photos, draftPhoto(kept)]);
     form.clearErrors('photos');
@@ -55,9 +51,10 @@ export function useDraftPhotos(form: DraftForm, pastUrls: string[]) {
   const markUploaded = ({ key }: DraftPhoto, url: string) =>
     change((photos) => photos.map((photo) => (photo.key === key ? { ...photo, url } : photo)));
 
+  const copy = (url: string) => device.picker.resize(photoSource(url)).then(add);
   const copyPastPhotos = useEffectEvent(async () => {
     // One that can't be fetched is left out, and the customer can take another.
-    for (const url of pastUrls) await device.picker.resize(photoSource(url)).then(add, () => undefined);
+    for (const url of pastUrls) await copy(url).catch(() => undefined);
   });
 
   useEffect(() => void copyPastPhotos().then(() => setCopying(false)), []);

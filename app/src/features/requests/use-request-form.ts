@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { showOnForm } from '../../api/use-write';
+import { showOnForm } from '../../api/show-on-form';
 import { useDevice } from '../../device/device';
 import { useAppNavigation } from '../../navigation/routes';
 import { showToast } from '../../ui/toast';
@@ -32,7 +32,9 @@ export function useRequestForm(
       if (withoutEdits) return keepEdits(form.getValues(), requestId);
       store.keepAddress(form.getValues());
       void store.discard(form.getValues());
-      if (navigation.isFocused()) navigation.replace('Matching', { requestId });
+    },
+    goOn({ requestId, withoutEdits }) {
+      if (!withoutEdits) navigation.replace('Matching', { requestId });
     },
     onError(error) {
       if (!error.fields?.photoUrls) {

@@ -3,7 +3,7 @@ import type { CategoryId } from '@oddjobs/core/categories';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useApi } from '../../api/connection';
 import { useDevice } from '../../device/device';
-import { useSessionStore } from '../../session/session';
+import { useUserStorage } from '../../session/user-storage';
 import { editedSinceSubmit, findPosted } from './data';
 import { newDraft, withoutUploads, type Draft } from './draft';
 import { draftStore } from './draft-store';
@@ -18,9 +18,9 @@ interface Start {
 /** The draft that the form opens with: the one that was left, or else a new one. */
 export function useStartingDraft(past: Job | undefined, categoryId: CategoryId | undefined) {
   const device = useDevice();
-  const session = useSessionStore();
+  const storage = useUserStorage();
   const { call } = useApi();
-  const [store] = useState(() => draftStore(device, session, past?.id));
+  const [store] = useState(() => draftStore(storage, device.photos, past?.id));
   const [start, setStart] = useState<Start>();
 
   async function startAfresh(old: Draft | null) {

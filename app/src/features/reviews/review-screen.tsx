@@ -47,7 +47,7 @@ function ReviewAndTipForm({ job, booking, tipOnly = false }: FormProps) {
   }
 
   const send = useReviewAndTip(job, booking, {
-    onDone: (tipOrder) => (tipOrder ? setOrder(tipOrder) : finish(t('reviews.thanks'))),
+    goOn: (tipOrder) => (tipOrder ? setOrder(tipOrder) : finish(t('reviews.thanks'))),
   });
   const submit = form.handleSubmit(({ review }) => send.run({ review, tip: tipPaise }));
   const saveLabel = booking.review ? t('reviews.save') : t('reviews.submit');

@@ -18,9 +18,9 @@ export function BlockDialog({ person, onClose, onBlocked }: BlockDialogProps) {
   const { t } = useTranslation();
   const name = firstName(person.name);
   const block = useBlock(person.id, {
-    onDone() {
+    onDone: () => showToast.success(t('safety.block.done', { name })),
+    goOn() {
       onClose();
-      showToast.success(t('safety.block.done', { name }));
       onBlocked?.();
     },
   });

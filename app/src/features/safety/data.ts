@@ -5,8 +5,8 @@ import { useWrite, type WriteOptions } from '../../api/use-write';
 
 export const useReport = (options: WriteOptions) =>
   useWrite(
-    ({ call, keyFor }, complaint: Omit<Body<typeof report>, 'key'>) =>
-      call(report, { body: { ...complaint, key: keyFor(complaint) } }),
+    ({ call, key }, complaint: Omit<Body<typeof report>, 'key'>) =>
+      call(report, { body: { ...complaint, key } }),
     options,
   );
 

@@ -6,7 +6,7 @@ import Siren from 'lucide-react-native/icons/siren';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { showOnForm } from '../../api/use-write';
+import { showOnForm } from '../../api/show-on-form';
 import type { Routes, ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/button';
 import { DiscardGuard } from '../../ui/discard-guard';

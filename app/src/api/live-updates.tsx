@@ -6,11 +6,10 @@ import {
   useEffectEvent,
   useMemo,
   useState,
-  useSyncExternalStore,
   type PropsWithChildren,
 } from 'react';
 import { SWRConfig } from 'swr';
-import { isInForeground, watchForeground } from '../device/foreground';
+import { useInForeground } from '../device/foreground';
 import { useOnline } from '../device/online';
 import { useApi } from './connection';
 import { openSocket, type ChannelEvent } from './socket';
@@ -30,7 +29,7 @@ export function LiveUpdates({ children }: PropsWithChildren) {
   const { socket: settings } = useApi();
   const refresh = useRefresh();
   const online = useOnline();
-  const inForeground = useSyncExternalStore(watchForeground, isInForeground);
+  const inForeground = useInForeground();
   const [liveSocket, setLiveSocket] = useState<Socket | null>(null);
 
   useEffect(() => {

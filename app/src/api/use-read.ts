@@ -9,7 +9,7 @@ import { useApi } from './connection';
 import { codeOf, isTemporary } from './failure';
 import { keyOf } from './keys';
 
-type Options = Pick<SWRConfiguration, 'keepPreviousData' | 'refreshInterval'>;
+type Options = Pick<SWRConfiguration, 'refreshInterval'>;
 
 type Arguments<E extends Endpoint> = keyof Input<E> extends never
   ? [input?: null, options?: Options]
@@ -28,15 +28,15 @@ function useHeldKey(endpoint: Endpoint, input: object | null | undefined) {
 }
 
 /** An earlier answer outlasts a failure to reach the server, but not a refusal. */
-function outcomeOf<Data>(read: Pick<SWRResponse<Data, unknown>, 'data' | 'error' | 'isLoading'>) {
+function outcomeOf<Data>(read: Pick<SWRResponse<Data, unknown>, 'data' | 'error'>) {
   const data = read.error && !isTemporary(read.error) ? undefined : read.data;
   const error = data === undefined && read.error ? codeOf(read.error) : undefined;
-  return { data, error, loading: read.isLoading && data === undefined && !error };
+  return { data, error };
 }
 
 /**
  * Reads an endpoint: from the cache at once, then from the server. A null input reads nothing.
- * At most one of `data`, `error` and `loading` is set.
+ * At most one of `data` and `error` is set.
  */
 export function useRead<E extends Endpoint>(endpoint: E, ...[input, options]: Arguments<E>) {
   const { call } = useApi();
@@ -75,13 +75,12 @@ export function usePagedRead<E extends PagedEndpoint>(
     },
     { revalidateAll: true },
   );
-  const { data: pages, loading } = outcomeOf(read);
+  const pages = outcomeOf(read).data;
   const pageCount = pages?.length ?? 0;
   const hasMore = Boolean(pages?.at(-1)?.nextCursor);
   const loadingMore = read.isValidating && hasMore && read.size > pageCount;
 
   return {
-    loading,
     error: read.error ? codeOf(read.error) : undefined,
     items: useMemo(() => pages?.flatMap((page): ItemOf<E>[] => page.items), [pages]),
     firstPage: pages?.[0],

@@ -1,8 +1,8 @@
 import { useRef } from 'react';
 import { Platform } from 'react-native';
 import type { Action } from './button';
+import { Divided } from './layout';
 import { ListRow } from './list-row';
-import { Divided } from './section';
 import { Sheet } from './sheet';
 
 interface MenuAction extends Action {

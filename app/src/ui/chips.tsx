@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet } from 'react-native';
 import type { Action } from './button';
-import type { ChoiceProps, Option } from './choice';
+import type { ChoiceProps } from './choice';
 import { Icon } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
@@ -9,11 +9,11 @@ import { radius, space, useTheme } from './theme';
 import { Touchable } from './touchable';
 
 interface ChipProps extends Action {
-  role?: 'button' | 'radio' | 'checkbox';
+  role?: 'radio';
   checked?: boolean;
 }
 
-/** On its own, a small button such as a suggested reply. */
+/** On its own, a small button. */
 export function Chip({ label, onPress, icon, disabled, role, checked }: ChipProps) {
   const { colors } = useTheme();
   const glyph = icon && checked ? Check : icon;
@@ -54,36 +54,6 @@ export function ChoiceChips<Value extends string | number>({
           role="radio"
           checked={option.value === value}
           onPress={() => onChange(option.value)}
-        />
-      ))}
-    </Row>
-  );
-}
-
-interface MultiChoiceProps<Value> {
-  label: string;
-  options: readonly Option<Value>[];
-  value: readonly Value[];
-  onChange: (value: Value[]) => void;
-}
-
-export function MultiChoiceChips<Value extends string | number>({
-  label,
-  options,
-  value,
-  onChange,
-}: MultiChoiceProps<Value>) {
-  const toggle = (one: Value) =>
-    onChange(value.includes(one) ? value.filter((other) => other !== one) : [...value, one]);
-  return (
-    <Row wrap role="group" aria-label={label}>
-      {options.map((option) => (
-        <Chip
-          key={option.value}
-          {...option}
-          role="checkbox"
-          checked={value.includes(option.value)}
-          onPress={() => toggle(option.value)}
         />
       ))}
     </Row>

@@ -3,8 +3,8 @@ import type { IconGlyph } from './icon';
 export interface Option<Value> {
   value: Value;
   label: string;
+  /** Only chips show it. */
   icon?: IconGlyph;
-  disabled?: boolean;
 }
 
 /** What every control that picks one of several takes. */

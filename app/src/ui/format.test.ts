@@ -2,10 +2,11 @@ import { createTranslator } from '@oddjobs/core/texts/translator';
 import { expect, test } from 'vitest';
 import { createFormat } from './format';
 
-const [en, hi] = ['en', 'hi'].map((language) => createFormat(language, createTranslator(language).t));
-
 // Times without a zone are local, so these hold wherever they run.
 const now = new Date('2027-03-10T12:00');
+const [en, hi] = ['en', 'hi'].map((language) =>
+  createFormat(language, createTranslator(language).t, () => now),
+);
 
 test.each([
   ['2027-03-10T00:00', 'Today', 'आज'],
@@ -14,7 +15,7 @@ test.each([
   ['2027-03-15T09:00', 'Mon, 15 Mar', 'सोम, 15 मार्च'],
   ['2026-12-31', '31 Dec 2026', '31 दिसंबर 2026'],
 ])('the day of %s is %s', (when, english, hindi) => {
-  expect([en.day(when, now), hi.day(when, now)]).toEqual([english, hindi]);
+  expect([en.day(when), hi.day(when)]).toEqual([english, hindi]);
 });
 
 test.each([
@@ -29,10 +30,8 @@ test.each([
 });
 
 test('a window names its second day only if it has one', () => {
-  expect(en.timeWindow('2027-03-10T14:00', '2027-03-10T16:00', now)).toBe('Today, 2:00 pm – 4:00 pm');
-  expect(en.timeWindow('2027-03-10T22:00', '2027-03-11T01:00', now)).toBe(
-    'Today, 10:00 pm – Tomorrow, 1:00 am',
-  );
+  expect(en.timeWindow('2027-03-10T14:00', '2027-03-10T16:00')).toBe('Today, 2:00 pm – 4:00 pm');
+  expect(en.timeWindow('2027-03-10T22:00', '2027-03-11T01:00')).toBe('Today, 10:00 pm – Tomorrow, 1:00 am');
 });
 
 test.each([
@@ -42,7 +41,7 @@ test.each([
   ['2027-03-10T11:00', '1 hour ago'],
   ['2027-03-09T12:01', '23 hours ago'],
   ['2027-03-09T12:00', 'Yesterday'],
-])('at noon, %s was %s', (when, words) => expect(en.ago(when, now)).toBe(words));
+])('at noon, %s was %s', (when, words) => expect(en.ago(when)).toBe(words));
 
 test('distances claim no more precision than they have', () => {
   expect([0, 0.5, 1, 2.5, 12.04].map(en.distance)).toEqual([

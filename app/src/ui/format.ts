@@ -8,6 +8,7 @@ import { hi } from 'date-fns/locale/hi';
 import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
+import { useDevice } from '../device/device';
 
 /** A Date, or the API's text for an instant or a calendar date. */
 type When = Date | string;
@@ -29,7 +30,7 @@ function partOfDay(hour: number) {
 }
 
 /** Words dates in the phone's zone, with the digits 0-9 in every language. */
-export function createFormat(language: Language, t: TFunction) {
+export function createFormat(language: Language, t: TFunction, now: () => Date) {
   const { locale, dayAndMonth } = calendars[language];
   const print = (when: When, pattern: string) => format(dateOf(when), pattern, { locale });
 
@@ -43,25 +44,27 @@ export function createFormat(language: Language, t: TFunction) {
       half: print(when, 'aaa'),
     });
 
-  function day(when: When, now: Date) {
-    const ahead = daysBetween(now, when);
+  function day(when: When) {
+    const ahead = daysBetween(now(), when);
     if (ahead === 0) return t('ui.today');
     if (ahead === -1) return t('ui.yesterday');
     // Hindi has one word for yesterday and tomorrow, so its text adds the date.
     if (ahead === 1) return t('ui.tomorrow', { date: shortDate(when) });
-    return dateOf(when).getFullYear() === now.getFullYear() ? print(when, `EEE, ${dayAndMonth}`) : date(when);
+    return dateOf(when).getFullYear() === now().getFullYear()
+      ? print(when, `EEE, ${dayAndMonth}`)
+      : date(when);
   }
 
-  const dayAndTime = (when: When, now: Date) => `${day(when, now)}, ${time(when)}`;
+  const dayAndTime = (when: When) => `${day(when)}, ${time(when)}`;
 
-  const timeWindow = (start: When, end: When, now: Date) =>
-    `${dayAndTime(start, now)} – ${daysBetween(start, end) === 0 ? time(end) : dayAndTime(end, now)}`;
+  const timeWindow = (start: When | null, end: When | null) =>
+    start && end && `${dayAndTime(start)} – ${daysBetween(start, end) === 0 ? time(end) : dayAndTime(end)}`;
 
-  function ago(when: When, now: Date) {
-    const minutes = differenceInMinutes(now, dateOf(when));
+  function ago(when: When) {
+    const minutes = differenceInMinutes(now(), dateOf(when));
     if (minutes < 1) return t('ui.justNow');
     if (minutes < 60) return t('ui.minutesAgo', { minutes });
-    return minutes < 24 * 60 ? t('ui.hoursAgo', { count: Math.floor(minutes / 60) }) : day(when, now);
+    return minutes < 24 * 60 ? t('ui.hoursAgo', { count: Math.floor(minutes / 60) }) : day(when);
   }
 
   const distance = (km: number) =>
@@ -72,5 +75,5 @@ export function createFormat(language: Language, t: TFunction) {
 
 export function useFormat() {
   const { t, i18n } = useTranslation();
-  return createFormat(languages.find((language) => language === i18n.language) ?? 'en', t);
+  return createFormat(languages.find((language) => language === i18n.language) ?? 'en', t, useDevice().now);
 }

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
@@ -44,7 +44,7 @@ function Bar({
       <Stack grow>
         <Text
           heading={1}
-          variant={onBack && !onCloth ? 'heading' : 'title'}
+          variant={onBack ? 'heading' : 'title'}
           tone={onCloth ? 'onCloth' : 'ink'}
           numberOfLines={numberOfLines}
           maxFontSizeMultiplier={MOST_FIXED_TEXT_SCALE}
@@ -66,14 +66,7 @@ function Bar({
   );
   return (
     <Row gap="none" padding="xs" style={styles.bar}>
-      {onBack && (
-        <IconButton
-          icon={ArrowLeft}
-          label={t('common.back')}
-          variant={onCloth ? 'onCloth' : 'plain'}
-          onPress={onBack}
-        />
-      )}
+      {onBack && <IconButton icon={ArrowLeft} label={t('common.back')} onPress={onBack} />}
       {onPress ? (
         <Touchable feedback="fade" onPress={() => onPress()} style={styles.titleButton}>
           {titles}
@@ -86,7 +79,8 @@ function Bar({
   );
 }
 
-export function Header(props: HeaderProps) {
+/** With no Back unless it is given one: for the tabs and the tutorial. */
+export function PlainHeader(props: HeaderProps) {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   return (
@@ -96,8 +90,13 @@ export function Header(props: HeaderProps) {
   );
 }
 
-/** The indigo header of Home and the sign-in screens. Its children take the `onCloth` tone. */
-export function ClothHeader({ children, ...props }: HeaderProps & { children?: ReactNode }) {
+export function Header(props: HeaderProps) {
+  const navigation = useNavigation();
+  return <PlainHeader onBack={() => navigation.goBack()} {...props} />;
+}
+
+/** The indigo header of Home and the sign-in screens. */
+export function ClothHeader(props: Omit<HeaderProps, 'onBack'>) {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const underStatusBar = useIsFocused() && top > 0;
@@ -108,11 +107,6 @@ export function ClothHeader({ children, ...props }: HeaderProps & { children?: R
     >
       {underStatusBar && <StatusBar style="light" />}
       <Bar {...props} onCloth />
-      {children ? (
-        <Stack gap="sm" style={styles.extra}>
-          {children}
-        </Stack>
-      ) : null}
       <BorderStrip onCloth />
     </Stack>
   );
@@ -121,5 +115,4 @@ export function ClothHeader({ children, ...props }: HeaderProps & { children?: R
 const styles = StyleSheet.create({
   bar: { minHeight: 56 },
   titleButton: { flex: 1, flexDirection: 'row' },
-  extra: { paddingHorizontal: space.lg },
 });

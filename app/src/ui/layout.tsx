@@ -1,3 +1,4 @@
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View, type FlexStyle, type ViewProps } from 'react-native';
 import { space, useTheme, type Space } from './theme';
 
@@ -40,4 +41,19 @@ export function Row({
 export function Divider() {
   const { colors } = useTheme();
   return <View style={{ height: 1, alignSelf: 'stretch', backgroundColor: colors.line }} />;
+}
+
+/** Puts a hairline between its children. */
+export function Divided({ children }: { children: ReactNode }) {
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <Stack>
+      {rows.map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Stack>
+  );
 }

@@ -22,33 +22,33 @@ interface Pages<Item> {
 interface PagedListProps<Item> {
   list: Pages<Item>;
   renderItem: (item: Item) => ReactElement;
-  /** Defaults to the item's `id`. */
-  keyOf?: (item: Item) => string;
   empty: ReactElement;
   /** Scrolls with the rows. */
   header?: ReactElement;
 }
 
-/** Goes in a FixedScreen. */
-export function PagedList<Item>({ list, renderItem, keyOf, empty, header }: PagedListProps<Item>) {
+export function ShowMore({ list: { hasMore, loadingMore, loadMore } }: { list: Pages<unknown> }) {
   const { t } = useTranslation();
-  const { items, error, hasMore, loadingMore, loadMore, refresh } = list;
+  return (
+    hasMore && <Button variant="quiet" label={t('ui.showMore')} loading={loadingMore} onPress={loadMore} />
+  );
+}
+
+/** Goes in a FixedScreen. */
+export function PagedList<Item>({ list, renderItem, empty, header }: PagedListProps<Item>) {
+  const { items, error, loadMore, refresh } = list;
   const refreshControl = useRefreshControl(refresh);
   const beforeFirstPage = error ? <ErrorState error={error} onRetry={refresh} /> : <Skeleton />;
-  const more = <Button variant="quiet" label={t('ui.showMore')} loading={loadingMore} onPress={loadMore} />;
   return (
     <FlatList
       data={items}
       renderItem={({ item }) => renderItem(item)}
-      keyExtractor={keyOf}
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={items ? empty : beforeFirstPage}
-      ListFooterComponent={items && hasMore ? more : undefined}
-      onEndReached={() => {
-        if (hasMore && !loadingMore) loadMore();
-      }}
+      ListFooterComponent={<ShowMore list={list} />}
+      onEndReached={loadMore}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}

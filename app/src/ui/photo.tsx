@@ -14,13 +14,12 @@ interface PhotoProps {
   label: string;
   /** The side of a square thumbnail. Without it, the photo is as wide as its parent. */
   size?: number;
-  aspectRatio?: number;
   /** Fills its parent with the whole photo, uncropped. */
   whole?: boolean;
   onPress?: () => void;
 }
 
-export function Photo({ source, label, size, aspectRatio = 4 / 3, whole, onPress }: PhotoProps) {
+export function Photo({ source, label, size, whole, onPress }: PhotoProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [outcome, setOutcome] = useState<{ uri?: string; state: 'loaded' | 'failed' }>();
@@ -32,7 +31,7 @@ export function Photo({ source, label, size, aspectRatio = 4 / 3, whole, onPress
       ? styles.whole
       : [
           { borderRadius: radius.panel, backgroundColor: colors.sunken },
-          size ? { width: size, height: size } : [styles.wide, { aspectRatio }],
+          size ? { width: size, height: size } : styles.wide,
         ],
   ];
 
@@ -79,5 +78,5 @@ export function Photo({ source, label, size, aspectRatio = 4 / 3, whole, onPress
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', gap: space.xs, overflow: 'hidden' },
   whole: { flex: 1 },
-  wide: { width: '100%' },
+  wide: { width: '100%', aspectRatio: 4 / 3 },
 });

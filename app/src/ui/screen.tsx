@@ -45,13 +45,13 @@ export function FixedScreen({ children, header, footer }: FixedScreenProps) {
   );
 }
 
-interface ScreenProps extends FixedScreenProps {
+interface ScrollingScreenProps extends FixedScreenProps {
   gap?: Space;
   /** Turns on pull to refresh, which spins until the returned promise settles. */
   onRefresh?: () => unknown;
 }
 
-export function Screen({ children, gap = 'xl', onRefresh, ...frame }: ScreenProps) {
+export function Screen({ children, gap = 'xl', onRefresh, ...frame }: ScrollingScreenProps) {
   return (
     <FixedScreen {...frame}>
       <Scroller

@@ -1,6 +1,6 @@
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { Action } from './button';
-import { Divider, Row, Stack } from './layout';
+import { Row, Stack } from './layout';
 import { Link } from './link';
 import { Text } from './text';
 import type { Space } from './theme';
@@ -22,21 +22,6 @@ export function Section({ title, action, gap = 'sm', children }: SectionProps) {
         {action && <Link {...action} />}
       </Row>
       {children}
-    </Stack>
-  );
-}
-
-/** Puts a hairline between its children. */
-export function Divided({ children }: { children: ReactNode }) {
-  const rows = Children.toArray(children).filter(isValidElement);
-  return (
-    <Stack>
-      {rows.map((row, index) => (
-        <Fragment key={row.key}>
-          {index > 0 && <Divider />}
-          {row}
-        </Fragment>
-      ))}
     </Stack>
   );
 }

@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 import type { ChoiceProps } from './choice';
-import { Icon } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
 import { radius, space, useTheme } from './theme';
@@ -25,22 +24,19 @@ export function Segmented<Value extends string | number>({
     >
       {options.map((option) => {
         const checked = option.value === value;
-        const tone = checked ? 'accent' : 'inkSoft';
         return (
           <Touchable
             key={option.value}
             role="radio"
             aria-checked={checked}
             feedback="fade"
-            disabled={option.disabled}
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
               checked && { backgroundColor: colors.surface, borderColor: colors.accent },
             ]}
           >
-            {option.icon && <Icon icon={option.icon} size={18} tone={tone} />}
-            <Text variant="strong" tone={tone} align="center">
+            <Text variant="strong" tone={checked ? 'accent' : 'inkSoft'} align="center">
               {option.label}
             </Text>
           </Touchable>
@@ -57,7 +53,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.sm,
     padding: space.sm,
     borderWidth: 1.5,
     borderColor: 'transparent',

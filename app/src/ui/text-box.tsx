@@ -60,13 +60,17 @@ export function TextBox({
   const secret = kind === 'password' || kind === 'newPassword';
   const prefixed = kind === 'rupees' || kind === 'search';
   const edge = invalid ? colors.danger : colors[focused ? 'accent' : 'outline'];
-  const backgroundColor = input.readOnly ? colors.sunken : colors.surface;
   return (
     <Row
       gap="none"
       style={[
         styles.box,
-        { backgroundColor, borderColor: edge, outlineColor: edge, outlineWidth: focused ? 1 : 0 },
+        {
+          backgroundColor: colors.surface,
+          borderColor: edge,
+          outlineColor: edge,
+          outlineWidth: focused ? 1 : 0,
+        },
         prefixed && styles.prefixed,
       ]}
     >

@@ -69,7 +69,6 @@ export function RadioList<Value extends string | number>({
           role="radio"
           aria-checked={option.value === value}
           feedback="fade"
-          disabled={option.disabled}
           onPress={() => onChange(option.value)}
           style={styles.row}
         >

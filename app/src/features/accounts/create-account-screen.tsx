@@ -13,7 +13,7 @@ import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { adultBirthday } from './adult-birthday';
 import { useCreateAccount } from './data';
-import { BirthdayField, PhoneField } from './fields';
+import { BirthdayField, EmailField, NameField, PhoneField } from './fields';
 import { WelcomeHeader, WelcomeTitle } from './welcome';
 
 export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>) {
@@ -41,20 +41,8 @@ export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>
           onPress: () => navigation.navigate('SignIn', undefined, { pop: true }),
         }}
       />
-      <TextField
-        control={control}
-        name="name"
-        kind="name"
-        label={t('accounts.fields.name')}
-        onNext={() => setFocus('email')}
-      />
-      <TextField
-        control={control}
-        name="email"
-        kind="email"
-        label={t('accounts.fields.email')}
-        onNext={() => setFocus('password')}
-      />
+      <NameField control={control} name="name" onNext={() => setFocus('email')} />
+      <EmailField control={control} name="email" onNext={() => setFocus('password')} />
       <TextField
         control={control}
         name="password"

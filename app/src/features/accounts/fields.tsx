@@ -4,8 +4,24 @@ import type { Bound } from '../../ui/field';
 import { TextField } from '../../ui/text-field';
 
 interface Props<Values extends FieldValues, Output> extends Bound<Values, FieldPath<Values>, Output> {
+  hint?: string;
   onNext?: () => void;
   onDone?: () => unknown;
+}
+
+export function NameField<Values extends FieldValues, Output>(props: Props<Values, Output>) {
+  const { t } = useTranslation();
+  return <TextField kind="name" label={t('accounts.fields.name')} {...props} />;
+}
+
+export function EmailField<Values extends FieldValues, Output>(props: Props<Values, Output>) {
+  const { t } = useTranslation();
+  return <TextField kind="email" label={t('accounts.fields.email')} {...props} />;
+}
+
+export function PasswordField<Values extends FieldValues, Output>(props: Props<Values, Output>) {
+  const { t } = useTranslation();
+  return <TextField kind="password" label={t('accounts.fields.password')} {...props} />;
 }
 
 export function PhoneField<Values extends FieldValues, Output>(props: Props<Values, Output>) {

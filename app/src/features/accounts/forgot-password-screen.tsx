@@ -8,8 +8,8 @@ import { Button } from '../../ui/button';
 import { Header } from '../../ui/header';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { TextField } from '../../ui/text-field';
 import { useRequestResetCode } from './data';
+import { EmailField } from './fields';
 
 export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotPassword'>) {
   const { t } = useTranslation();
@@ -22,17 +22,11 @@ export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotP
 
   return (
     <Screen
-      header={<Header title={t('accounts.reset.title')} onBack={() => navigation.goBack()} />}
+      header={<Header title={t('accounts.reset.title')} />}
       footer={<Button label={t('accounts.reset.sendCode')} {...send.state} onPress={submit} />}
     >
       <Text>{t('accounts.reset.explanation')}</Text>
-      <TextField
-        control={form.control}
-        name="email"
-        kind="email"
-        label={t('accounts.fields.email')}
-        onDone={submit}
-      />
+      <EmailField control={form.control} name="email" onDone={submit} />
     </Screen>
   );
 }

@@ -13,7 +13,7 @@ import { showToast } from '../../ui/toast';
 import { useRequestResetCode, useResetPassword } from './data';
 import { NewPasswordField } from './fields';
 
-export function ResetPasswordScreen({ navigation, route }: ScreenProps<'ResetPassword'>) {
+export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
   const { t } = useTranslation();
   const { email } = route.params;
   const form = useForm({
@@ -29,7 +29,7 @@ export function ResetPasswordScreen({ navigation, route }: ScreenProps<'ResetPas
 
   return (
     <Screen
-      header={<Header title={t('accounts.reset.title')} onBack={() => navigation.goBack()} />}
+      header={<Header title={t('accounts.reset.title')} />}
       footer={<Button label={t('accounts.reset.setPassword')} {...reset.state} onPress={submit} />}
     >
       <Notice message={t('accounts.reset.codeSent', { email })} />

@@ -8,8 +8,8 @@ import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { Link } from '../../ui/link';
 import { Screen } from '../../ui/screen';
-import { TextField } from '../../ui/text-field';
 import { useSignIn } from './data';
+import { EmailField, PasswordField } from './fields';
 import { WelcomeHeader, WelcomeTitle } from './welcome';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
@@ -35,20 +35,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           onPress: () => navigation.navigate('CreateAccount', undefined, { pop: true }),
         }}
       />
-      <TextField
-        control={form.control}
-        name="email"
-        kind="email"
-        label={t('accounts.fields.email')}
-        onNext={() => form.setFocus('password')}
-      />
-      <TextField
-        control={form.control}
-        name="password"
-        kind="password"
-        label={t('accounts.fields.password')}
-        onDone={submit}
-      />
+      <EmailField control={form.control} name="email" onNext={() => form.setFocus('password')} />
+      <PasswordField control={form.control} name="password" onDone={submit} />
       <Row wrap justify="space-between">
         <Link
           label={t('accounts.signIn.forgotPassword')}

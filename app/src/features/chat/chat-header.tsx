@@ -3,10 +3,9 @@ import { otherRole } from '@oddjobs/core/job-flow';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
-import { usePhotoSource } from '../../api/use-photo-source';
 import { useAppNavigation } from '../../navigation/routes';
-import { Avatar } from '../../ui/avatar';
 import { Header } from '../../ui/header';
+import { Face } from '../photos/face';
 import { SafetyMenu } from '../safety/safety-menu';
 
 export function ChatHeader({ thread, otherName }: { thread: Thread; otherName: string }) {
@@ -14,7 +13,6 @@ export function ChatHeader({ thread, otherName }: { thread: Thread; otherName: s
   const navigation = useAppNavigation();
   const { id: matchId, role, helperId, requestId } = thread;
   const other = thread[otherRole(role)];
-  const face = usePhotoSource(other.photoUrl, 'thumbnail');
 
   const hasProfile = role === 'customer' && other.name !== '';
   const openProfile = () => navigation.navigate('HelperProfile', { helperId, matchId }, { pop: true });
@@ -28,8 +26,7 @@ export function ChatHeader({ thread, otherName }: { thread: Thread; otherName: s
     <Header
       oneLine
       title={otherName}
-      leading={<Avatar name={other.name} source={face} size="sm" />}
-      onBack={() => navigation.goBack()}
+      leading={<Face person={other} size="sm" />}
       onPress={hasProfile ? openProfile : openJob}
       actions={<SafetyMenu person={other} actions={links} />}
     />

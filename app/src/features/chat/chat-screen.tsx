@@ -13,7 +13,7 @@ import { Loaded } from '../../ui/loaded';
 import { Notice } from '../../ui/notice';
 import { FixedScreen } from '../../ui/screen';
 import { Skeleton } from '../../ui/skeleton';
-import { useThread } from '../offers/data';
+import { useThread } from '../matching/data';
 import { ChatHeader } from './chat-header';
 import { closedReason } from './closed-reason';
 import { Composer } from './composer';
@@ -63,18 +63,18 @@ function Conversation({ thread, messages }: { thread: Thread; messages: Messages
   );
 }
 
-function Chat({ matchId, onBack }: { matchId: string; onBack: () => void }) {
+function Chat({ matchId }: { matchId: string }) {
   const { t } = useTranslation();
   const thread = useThread(matchId);
   const messages = useMessages(matchId, thread.data?.channel);
   return (
-    <Loaded query={thread} header={<Header title={t('chat.title')} onBack={onBack} />}>
+    <Loaded query={thread} header={<Header title={t('chat.title')} />}>
       {(loaded) => <Conversation thread={loaded} messages={messages} />}
     </Loaded>
   );
 }
 
-export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
+export function ChatScreen({ route }: ScreenProps<'Chat'>) {
   // Going from one chat to another reuses the route, which must not carry messages across.
-  return <Chat key={route.params.matchId} {...route.params} onBack={() => navigation.goBack()} />;
+  return <Chat key={route.params.matchId} {...route.params} />;
 }

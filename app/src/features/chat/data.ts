@@ -1,15 +1,11 @@
-import { getMessage, listMessages, markThreadRead, type Message } from '@oddjobs/core/api/chat';
-import { durationsMs } from '@oddjobs/core/limits';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { getMessage, listMessages, type Message } from '@oddjobs/core/api/chat';
+import { useState } from 'react';
 import { useSWRConfig, type Cache } from 'swr';
 import { useApi } from '../../api/connection';
 import { keyOf } from '../../api/keys';
 import { useChannel } from '../../api/live-updates';
 import { useRead } from '../../api/use-read';
 import { useWrite } from '../../api/use-write';
-import { isInForeground, watchForeground } from '../../device/foreground';
-import { useOnline } from '../../device/online';
 import { useSession } from '../../session/session';
 import { joinPages, PAGE_SIZE, withLatestOf, withMessage } from './message-pages';
 
@@ -75,32 +71,3 @@ export function useMessages(matchId: string, channel: string | undefined) {
 }
 
 export type Messages = ReturnType<typeof useMessages>;
-
-/** Marks a thread as read while its end is in view, on the top screen, with the app in front. */
-export function useMarkRead(matchId: string, messages: Message[], endInView: boolean) {
-  const { call } = useApi();
-  const userId = useSession((session) => session.userId);
-  const online = useOnline();
-  const focused = useIsFocused();
-  const inForeground = useSyncExternalStore(watchForeground, isInForeground);
-  const [markedSeq, setMarkedSeq] = useState(0);
-
-  const unread = messages.filter(
-    ({ senderId, readAt, seq }) => senderId !== userId && !readAt && seq > markedSeq,
-  );
-  const seq = online && focused && inForeground && endInView ? unread[0]?.seq : undefined;
-
-  useEffect(() => {
-    if (seq === undefined) return;
-    const mark = () =>
-      void call(markThreadRead, { params: { matchId }, body: { seq } }).then(
-        () => setMarkedSeq((marked) => Math.max(marked, seq)),
-        () => undefined,
-      );
-    mark();
-    const retries = setInterval(mark, durationsMs.poll);
-    return () => clearInterval(retries);
-  }, [call, matchId, seq]);
-
-  return unread.length;
-}

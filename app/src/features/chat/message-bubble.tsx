@@ -2,13 +2,11 @@ import type { Message } from '@oddjobs/core/api/chat';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePhotoSource } from '../../api/use-photo-source';
 import { useFormat } from '../../ui/format';
-import { Photo } from '../../ui/photo';
-import { PhotoViewer } from '../../ui/photo-viewer';
 import { Touchable } from '../../ui/touchable';
+import { Thumbnail } from '../photos/thumbnail';
 import { Bubble, Words } from './bubble';
 
 const marks = {
@@ -16,18 +14,6 @@ const marks = {
   read: { icon: CheckCheck, tone: 'accent' },
   more: { icon: Ellipsis, tone: 'inkSoft' },
 } as const;
-
-function MessagePhoto({ url, label }: { url: string; label: string }) {
-  const [viewing, setViewing] = useState(false);
-  const thumbnail = usePhotoSource(url, 'thumbnail');
-  const full = usePhotoSource(url, 'full');
-  return (
-    <>
-      <Photo source={thumbnail} label={label} onPress={() => setViewing(true)} />
-      {viewing && full && <PhotoViewer sources={[full]} onClose={() => setViewing(false)} />}
-    </>
-  );
-}
 
 interface MessageBubbleProps {
   message: Message;
@@ -61,7 +47,7 @@ export const MessageBubble = memo(function MessageBubble({
   const words = <Words text={text} note={note} mark={mark && marks[mark]} />;
   const photoLabel = own ? t('chat.yourPhoto') : t('chat.photoFrom', { name: otherName });
   return (
-    <Bubble own={own} photo={photoUrl && <MessagePhoto url={photoUrl} label={photoLabel} />}>
+    <Bubble own={own} photo={photoUrl && <Thumbnail url={photoUrl} label={photoLabel} />}>
       {own && !text ? (
         words
       ) : (

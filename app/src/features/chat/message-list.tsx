@@ -6,7 +6,6 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { useDevice } from '../../device/device';
 import { useFormat } from '../../ui/format';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
@@ -14,11 +13,12 @@ import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { OfferCard } from '../offers/offer-card';
-import { useMarkRead, type Messages } from './data';
+import type { Messages } from './data';
 import type { Entry } from './entries';
 import { MessageBubble } from './message-bubble';
 import { MessageMenu } from './message-menu';
 import { OutgoingBubble } from './outgoing-bubble';
+import { useMarkThreadRead } from './use-mark-thread-read';
 
 /** Within this many points of the newest message, the list follows new ones. Further up, it holds still. */
 const NEAR_END = 80;
@@ -26,7 +26,7 @@ const NEAR_END = 80;
 function DayBreak({ at }: { at: string }) {
   return (
     <Text heading={2} variant="label" tone="inkSoft" align="center" style={{ paddingTop: space.sm }}>
-      {useFormat().day(at, useDevice().now())}
+      {useFormat().day(at)}
     </Text>
   );
 }
@@ -46,7 +46,7 @@ export function MessageList({ thread, otherName, entries, messages }: MessageLis
   const [atEnd, setAtEnd] = useState(true);
   const [menu, setMenu] = useState<{ message: Message; visible: boolean }>();
   const openMenu = useCallback((message: Message) => setMenu({ message, visible: true }), []);
-  const unread = useMarkRead(thread.id, data, atEnd);
+  const unread = useMarkThreadRead(thread.id, data, atEnd);
 
   const showEnd = useCallback(() => list.current?.scrollToOffset({ offset: 0, animated: false }), []);
   const justWritten = entries[0]?.kind === 'outgoing' && entries[0].id;

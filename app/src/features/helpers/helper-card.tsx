@@ -2,8 +2,6 @@ import type { HelperCard as Helper } from '@oddjobs/core/api/helpers';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePhotoSource } from '../../api/use-photo-source';
-import { Avatar } from '../../ui/avatar';
 import { useFormat } from '../../ui/format';
 import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
@@ -11,6 +9,7 @@ import { Rating } from '../../ui/stars';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
+import { Face } from '../photos/face';
 
 interface HelperRecordProps {
   helper: Helper;
@@ -42,11 +41,10 @@ interface HelperCardProps extends HelperRecordProps {
 
 export function HelperCard({ helper, distanceKm, children, ...row }: HelperCardProps) {
   const { t } = useTranslation();
-  const photo = usePhotoSource(helper.photoUrl, 'thumbnail');
   return (
     <ListRow
       title={helper.name || t('common.formerNeighbour')}
-      leading={<Avatar size="lg" name={helper.name} source={photo} />}
+      leading={<Face size="lg" person={helper} />}
       {...row}
     >
       <HelperRecord helper={helper} distanceKm={distanceKm} />

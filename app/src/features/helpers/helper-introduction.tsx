@@ -2,14 +2,13 @@ import type { getHelperProfile } from '@oddjobs/core/api/helpers';
 import type { Match } from '@oddjobs/core/api/matching';
 import type { Answer } from '@oddjobs/core/endpoint';
 import { useTranslation } from 'react-i18next';
-import { usePhotoSource } from '../../api/use-photo-source';
-import { Avatar } from '../../ui/avatar';
 import { useFormat } from '../../ui/format';
 import { Row, Stack } from '../../ui/layout';
 import { Section } from '../../ui/section';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import { MatchReasons } from '../matching/match-reasons';
+import { Face } from '../photos/face';
 import { useCategoryOptions } from '../requests/use-category-options';
 import { HelperRecord } from './helper-card';
 
@@ -21,12 +20,11 @@ interface Props {
 export function HelperIntroduction({ helper, match }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const photo = usePhotoSource(helper.photoUrl, 'thumbnail');
   const categories = useCategoryOptions(helper.categories);
   return (
     <>
       <Row gap="lg">
-        <Avatar size="xl" name={helper.name} source={photo} />
+        <Face size="xl" person={helper} />
         <Stack grow gap="xs">
           <Text variant="title" heading={2}>
             {helper.name || t('common.formerNeighbour')}

@@ -9,7 +9,7 @@ import { Loaded } from '../../ui/loaded';
 import { Money } from '../../ui/money';
 import { FixedScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { useThread } from '../offers/data';
+import { useThread } from '../matching/data';
 import { activeOffer } from '../offers/terms';
 import { ReviewList } from '../reviews/review-list';
 import { SafetyMenu } from '../safety/safety-menu';
@@ -53,7 +53,6 @@ export function HelperProfileScreen({ navigation, route }: ScreenProps<'HelperPr
   const header = (
     <Header
       title={t('helpers.profile.title')}
-      onBack={leave}
       actions={profile.data && <SafetyMenu person={profile.data} onBlocked={leave} />}
     />
   );

@@ -5,12 +5,12 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { useAppNavigation } from '../../navigation/routes';
 import { Header } from '../../ui/header';
+import { Divided } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Loaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
-import { Divided } from '../../ui/section';
 import { SwitchRow } from '../../ui/toggles';
 import { useHelperSettings, useSetHelperActive } from './data';
 
@@ -54,14 +54,11 @@ function SettingRows({ settings }: { settings: HelperSettings }) {
   );
 }
 
-export function HelperSettingsScreen({ navigation }: ScreenProps<'HelperSettings'>) {
+export function HelperSettingsScreen() {
   const { t } = useTranslation();
   const saved = useHelperSettings();
   return (
-    <Screen
-      header={<Header title={t('helpers.settings.title')} onBack={() => navigation.goBack()} />}
-      onRefresh={saved.refresh}
-    >
+    <Screen header={<Header title={t('helpers.settings.title')} />} onRefresh={saved.refresh}>
       <Loaded query={saved}>{(settings) => <SettingRows settings={settings} />}</Loaded>
     </Screen>
   );

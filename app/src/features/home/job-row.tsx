@@ -3,7 +3,6 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePhotoSource } from '../../api/use-photo-source';
 import { useAppNavigation } from '../../navigation/routes';
 import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
@@ -11,11 +10,12 @@ import { Money } from '../../ui/money';
 import { CategoryStamp } from '../../ui/stamp';
 import { Tag } from '../../ui/tag';
 import { radius } from '../../ui/theme';
+import { useThumbnail } from '../photos/use-thumbnail';
 import { requestIdOf, type JobEntry } from './job-entry';
 
 /** The category's stamp, until the job's photo has loaded over it. */
-function Thumbnail({ job: { categoryId, photoUrl } }: { job: JobEntry }) {
-  const source = usePhotoSource(photoUrl, 'thumbnail');
+function JobPicture({ job: { categoryId, photoUrl } }: { job: JobEntry }) {
+  const source = useThumbnail(photoUrl);
   const [failed, setFailed] = useState(false);
   return (
     <View aria-hidden style={styles.thumbnail}>
@@ -50,7 +50,7 @@ export function JobRow({ job, facts, paise, tags, unreadMessages = 0, children }
     <ListRow
       title={job.title || t('common.removedRequest')}
       subtitle={facts.filter(Boolean).join('\u00a0· ')}
-      leading={<Thumbnail job={job} />}
+      leading={<JobPicture job={job} />}
       trailing={paise !== undefined && <Money paise={paise} />}
       chevron={false}
       onPress={() =>

@@ -1,20 +1,14 @@
 import { otherRole, type Role } from '@oddjobs/core/job-flow';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../ui/button';
-import { Divided, Section } from '../../ui/section';
+import { Divided } from '../../ui/layout';
+import { ShowMore } from '../../ui/paged-list';
+import { Section } from '../../ui/section';
 import { useUnreadMessages } from '../notifications/data';
 import type { JobLists } from './data';
 import { requestIdOf, type JobEntry } from './job-entry';
 import { LiveJobCard } from './live-job-card';
 import { IncomingRow, OwnRequestRow } from './open-rows';
-
-function ShowMore({ list: { hasMore, loadingMore, loadMore } }: { list: JobLists[Role] }) {
-  const { t } = useTranslation();
-  return (
-    hasMore && <Button variant="quiet" label={t('ui.showMore')} loading={loadingMore} onPress={loadMore} />
-  );
-}
 
 interface SectionProps {
   /** Decides only which role's jobs come first. */

@@ -2,6 +2,7 @@ import type { Job } from '@oddjobs/core/api/jobs';
 import { formatRupees } from '@oddjobs/core/money';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../ui/format';
 import { Panel } from '../../ui/panel';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
@@ -10,7 +11,6 @@ import { useJob } from '../jobs/data';
 import { moneyWhereabouts } from '../jobs/money-whereabouts';
 import { nextStep, type NextStep } from '../jobs/next-step';
 import { Turn, useNextStepWords } from '../jobs/next-step-panel';
-import { useWhen } from '../jobs/use-when';
 import { requestIdOf, wordCounterpart, type JobEntry } from './job-entry';
 import { JobRow } from './job-row';
 
@@ -30,7 +30,7 @@ function HeldTag({ job: { booking, role } }: { job: Job }) {
 
 export function LiveJobCard({ entry, unreadMessages }: { entry: JobEntry; unreadMessages: number }) {
   const { t } = useTranslation();
-  const when = useWhen();
+  const format = useFormat();
   const requestId = requestIdOf(entry);
   // Reading the whole job also stores it, so that its address opens with no signal.
   const { data: job } = useJob(requestId);
@@ -49,7 +49,7 @@ export function LiveJobCard({ entry, unreadMessages }: { entry: JobEntry; unread
     <Panel accent={job && step?.turn === job.role} padding="md" style={{ paddingVertical: space.xs }}>
       <JobRow
         job={entry}
-        facts={[wordCounterpart(t, entry), entry.scheduledAt && when.at(entry.scheduledAt)]}
+        facts={[wordCounterpart(t, entry), entry.scheduledAt && format.dayAndTime(entry.scheduledAt)]}
         tags={tags}
         unreadMessages={unreadMessages}
       >

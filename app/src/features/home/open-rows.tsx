@@ -4,7 +4,6 @@ import { formatRupees } from '@oddjobs/core/money';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Pointer from 'lucide-react-native/icons/pointer';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../device/device';
 import { useFormat } from '../../ui/format';
 import { Tag } from '../../ui/tag';
 import { JobRow } from './job-row';
@@ -21,16 +20,12 @@ function OffersTag({ request: { matchCount, offerCount } }: { request: MyRequest
 
 export function OwnRequestRow({ request, unreadMessages }: { request: MyRequest; unreadMessages: number }) {
   const { t } = useTranslation();
-  const { now } = useDevice();
   const format = useFormat();
   const { matchCount, createdAt, budgetPaise } = request;
   return (
     <JobRow
       job={request}
-      facts={[
-        matchCount > 0 && t('home.request.helpers', { count: matchCount }),
-        format.ago(createdAt, now()),
-      ]}
+      facts={[matchCount > 0 && t('home.request.helpers', { count: matchCount }), format.ago(createdAt)]}
       paise={budgetPaise}
       tags={<OffersTag request={request} />}
       unreadMessages={unreadMessages}
@@ -50,7 +45,6 @@ function BidTag({ match: { customerName: name, offerPaise, counterPaise } }: { m
 }
 
 export function IncomingRow({ match, unreadMessages }: { match: MyMatch; unreadMessages: number }) {
-  const { now } = useDevice();
   const format = useFormat();
   const { locality, distanceKm, preferredStart, budgetPaise } = match;
   return (
@@ -59,7 +53,7 @@ export function IncomingRow({ match, unreadMessages }: { match: MyMatch; unreadM
       facts={[
         locality,
         distanceKm !== null && format.distance(distanceKm),
-        preferredStart && format.dayAndTime(preferredStart, now()),
+        preferredStart && format.dayAndTime(preferredStart),
       ]}
       paise={budgetPaise}
       tags={<BidTag match={match} />}

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoJobsArt } from '../../ui/art/vignettes';
 import { useFormat } from '../../ui/format';
-import { Header } from '../../ui/header';
+import { PlainHeader } from '../../ui/header';
 import { PagedList } from '../../ui/paged-list';
 import { FixedScreen } from '../../ui/screen';
 import { Segmented } from '../../ui/segmented';
@@ -56,7 +56,7 @@ export function PastJobsScreen() {
   const { t } = useTranslation();
   const role = useRole();
   return (
-    <FixedScreen header={<Header title={t('shell.tabs.PastJobs')} />}>
+    <FixedScreen header={<PlainHeader title={t('shell.tabs.PastJobs')} />}>
       <PastJobs key={role} firstRole={role} />
     </FixedScreen>
   );

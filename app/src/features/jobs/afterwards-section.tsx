@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device';
 import { useAppNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/button';
+import { useFormat } from '../../ui/format';
 import { Row } from '../../ui/layout';
 import { Section } from '../../ui/section';
 import { Stars } from '../../ui/stars';
@@ -14,7 +15,6 @@ import { awaitsReview, canEditReview, canTip } from './afterwards';
 import { useTransferSent } from './data';
 import { Fact } from '../../ui/fact';
 import { useOtherName } from './other-person';
-import { useWhen } from './use-when';
 
 /** A completed job's review, and what its customer can still do that the footer doesn't offer. */
 export function AfterwardsSection({ job, booking: { review } }: { job: Job; booking: Booking }) {
@@ -22,7 +22,7 @@ export function AfterwardsSection({ job, booking: { review } }: { job: Job; book
   const { now } = useDevice();
   const navigation = useAppNavigation();
   const name = useOtherName(job);
-  const when = useWhen();
+  const format = useFormat();
   const editable = canEditReview(job, now());
   const tipIsOnItsWay = useTransferSent(job);
   const requestId = job.id;
@@ -55,7 +55,9 @@ export function AfterwardsSection({ job, booking: { review } }: { job: Job; book
           <Stars value={review.stars} size={20} />
           {review.comment ? <Text>{review.comment}</Text> : null}
           {editable && (
-            <Fact icon={Timer}>{t('reviews.editableUntil', { when: when.at(review.editableUntil) })}</Fact>
+            <Fact icon={Timer}>
+              {t('reviews.editableUntil', { when: format.dayAndTime(review.editableUntil) })}
+            </Fact>
           )}
         </Section>
       )}

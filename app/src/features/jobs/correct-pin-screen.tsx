@@ -55,9 +55,9 @@ function AddressForm({
   );
 }
 
-export function CorrectPinScreen({ navigation, route }: ScreenProps<'CorrectPin'>) {
+export function CorrectPinScreen({ route }: ScreenProps<'CorrectPin'>) {
   const { t } = useTranslation();
-  const header = <Header title={t('jobs.pin.title')} onBack={() => navigation.goBack()} />;
+  const header = <Header title={t('jobs.pin.title')} />;
   return (
     <Loaded query={useJob(route.params.requestId)} header={header}>
       {(job) => <AddressForm job={job} header={header} />}

@@ -5,8 +5,8 @@ import type { Point } from '@oddjobs/core/geo';
 import { useRead } from '../../api/use-read';
 import { useRefresh } from '../../api/use-refresh';
 import { useWrite, type Tools, type WriteOptions } from '../../api/use-write';
+import { useRequestMatches, useThread } from '../matching/data';
 import { useOpenTransfer } from '../money/data';
-import { useThread } from '../offers/data';
 
 export const useJob = (requestId: string | null) =>
   useRead(api.getJob, requestId ? { params: { requestId } } : null);
@@ -15,7 +15,7 @@ export const useJob = (requestId: string | null) =>
 export function useJobWithMatches(requestId: string, likelyMatchId?: string | null) {
   const refresh = useRefresh();
   const { data: job, error } = useJob(requestId);
-  const all = useRead(listRequestMatches, job?.role === 'customer' ? { params: { requestId } } : null);
+  const all = useRequestMatches(job?.role === 'customer' ? requestId : null);
   const own = useThread(job?.role === 'customer' ? null : (job?.matchId ?? likelyMatchId));
   // A booked job doesn't wait for them, so that its address opens offline.
   const matches = all.data ?? (own.data && [own.data]) ?? (job?.booking ? [] : undefined);

@@ -15,7 +15,7 @@ import { TextField } from '../../ui/text-field';
 import { showToast } from '../../ui/toast';
 import { useOpenDispute } from './data';
 
-export function DisputeScreen({ navigation, route: { params } }: ScreenProps<'Dispute'>) {
+export function DisputeScreen({ route: { params } }: ScreenProps<'Dispute'>) {
   const { t } = useTranslation();
   const form = useForm({
     resolver: zodResolver(openDispute.body.omit({ key: true })),
@@ -30,7 +30,7 @@ export function DisputeScreen({ navigation, route: { params } }: ScreenProps<'Di
 
   return (
     <Screen
-      header={<Header title={t('jobs.dispute.title')} onBack={() => navigation.goBack()} />}
+      header={<Header title={t('jobs.dispute.title')} />}
       footer={<Button label={t('jobs.dispute.send')} {...dispute.state} onPress={submit} />}
     >
       <TextField

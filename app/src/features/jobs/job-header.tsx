@@ -2,7 +2,6 @@ import type { Job } from '@oddjobs/core/api/jobs';
 import type { Match } from '@oddjobs/core/api/matching';
 import { isLive } from '@oddjobs/core/job-flow';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../navigation/routes';
 import { Header } from '../../ui/header';
 import { SafetyMenu } from '../safety/safety-menu';
 import { ChatIcon } from './chat-button';
@@ -12,7 +11,6 @@ import { useSafetyActions } from './use-safety-actions';
 
 export function JobHeader({ job, matches, step }: { job: Job; matches: Match[]; step: NextStep }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const person = otherPerson(job);
   const name = useOtherName(job);
   const liveMatch = job.booking && isLive(job.status) && matches.find(({ id }) => id === job.matchId);
@@ -24,7 +22,6 @@ export function JobHeader({ job, matches, step }: { job: Job; matches: Match[]; 
     <Header
       title={t(job.booking ? 'jobs.titles.job' : 'jobs.titles.request')}
       subtitle={isLeftOut ? t('jobs.closed') : t(`statuses.${job.status}`)}
-      onBack={() => navigation.goBack()}
       actions={
         <>
           {liveMatch && <ChatIcon match={liveMatch} name={name} />}

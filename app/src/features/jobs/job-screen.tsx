@@ -61,10 +61,10 @@ function JobDetail(props: JobProps) {
   );
 }
 
-export function JobScreen({ navigation, route }: ScreenProps<'Job'>) {
+export function JobScreen({ route }: ScreenProps<'Job'>) {
   const { t } = useTranslation();
   useMarkRequestRead(route.params.requestId);
-  const header = <Header title={t('jobs.titles.job')} onBack={() => navigation.goBack()} />;
+  const header = <Header title={t('jobs.titles.job')} />;
   return (
     <Loaded query={useJobWithMatches(route.params.requestId, route.params.matchId)} header={header}>
       {(loaded) => <JobDetail key={loaded.job.id} {...loaded} />}

@@ -11,12 +11,11 @@ import { space } from '../../ui/theme';
 import type { NextStep } from './next-step';
 import { NextStepPanel } from './next-step-panel';
 import { Timeline } from './timeline';
-import { useWhen } from './use-when';
+import { useAgreedTime } from './use-agreed-time';
 
 function JobHeading({ job }: { job: Job }) {
   const { t } = useTranslation();
-  const when = useWhen();
-  const time = when.agreed(job) ?? (job.status === 'Booked' && t('jobs.time.none'));
+  const time = useAgreedTime(job) ?? (job.status === 'Booked' && t('jobs.time.none'));
   const gist = job.booking ? time : `${t('jobs.about.budget')} ${formatRupees(job.budgetPaise)}`;
   return (
     <Row gap="md">

@@ -1,5 +1,4 @@
 import type { Match } from '@oddjobs/core/api/matching';
-import { formatRupees } from '@oddjobs/core/money';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/button';
@@ -7,12 +6,11 @@ import { Row, Stack } from '../../ui/layout';
 import { Money } from '../../ui/money';
 import { Panel } from '../../ui/panel';
 import { Tag } from '../../ui/tag';
-import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { HelperCard } from '../helpers/helper-card';
 import { CounterNotice } from '../offers/counter-notice';
 import { CustomerAnswers } from '../offers/customer-answers';
-import { OfferFacts } from '../offers/offer-facts';
+import { OfferCost, OfferFacts } from '../offers/offer-facts';
 import { OfferTag } from '../offers/offer-tag';
 import { ChatButton } from './chat-button';
 import type { Bid } from './comparison';
@@ -52,12 +50,7 @@ export function BidPanel({ bid, rivals }: { bid: Bid; rivals: Bid[] }) {
           <Money paise={offer.amountPaise} variant="title" />
           {isLowest && <Tag tone="good" label={t('jobs.offers.lowest')} />}
         </Row>
-        <Text variant="small" tone="inkSoft">
-          {t('offers.cost.customer', {
-            fee: formatRupees(offer.feePaise),
-            total: formatRupees(offer.totalPaise),
-          })}
-        </Text>
+        <OfferCost offer={offer} role="customer" />
       </Stack>
       <OfferFacts offer={offer} />
       <CounterNotice offer={offer} role="customer" />

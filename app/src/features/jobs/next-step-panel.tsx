@@ -5,6 +5,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../ui/format';
 import { Divider, Stack } from '../../ui/layout';
 import { Panel } from '../../ui/panel';
 import { Tag } from '../../ui/tag';
@@ -13,7 +14,6 @@ import { Fact } from '../../ui/fact';
 import type { NextStep } from './next-step';
 import { useOtherName } from './other-person';
 import { PaymentStatus } from './payment-status';
-import { useWhen } from './use-when';
 
 export function Turn({ job, turn }: { job: Job; turn: NonNullable<NextStep['turn']> }) {
   const { t } = useTranslation();
@@ -28,11 +28,11 @@ export function Turn({ job, turn }: { job: Job; turn: NonNullable<NextStep['turn
 
 export function useNextStepWords(job: Job, situation: NextStep['situation']) {
   const { t } = useTranslation();
-  const when = useWhen();
+  const format = useFormat();
   const proposal = job.booking?.proposal;
   const facts = {
     name: useOtherName(job),
-    when: proposal ? when.at(proposal.startsAt) : '',
+    when: proposal ? format.dayAndTime(proposal.startsAt) : '',
     code: job.booking?.doorCode ?? '',
   };
   return { title: t(`jobs.next.${situation}.title`, facts), body: t(`jobs.next.${situation}.body`, facts) };
@@ -41,7 +41,7 @@ export function useNextStepWords(job: Job, situation: NextStep['situation']) {
 /** What happens next, who must act, and where the money is. */
 export function NextStepPanel({ job, step: { situation, turn } }: { job: Job; step: NextStep }) {
   const { t } = useTranslation();
-  const when = useWhen();
+  const format = useFormat();
   const { booking } = job;
   const isUnpaid = !booking && turn !== null && situation !== 'transferSent';
   const { title, body } = useNextStepWords(job, situation);
@@ -55,7 +55,9 @@ export function NextStepPanel({ job, step: { situation, turn } }: { job: Job; st
         <Text>{body}</Text>
       </Stack>
       {booking?.autoCompleteAt && (
-        <Fact icon={Timer}>{t('jobs.autoCompletes', { when: when.at(booking.autoCompleteAt) })}</Fact>
+        <Fact icon={Timer}>
+          {t('jobs.autoCompletes', { when: format.dayAndTime(booking.autoCompleteAt) })}
+        </Fact>
       )}
       {booking && (
         <Stack gap="xs">

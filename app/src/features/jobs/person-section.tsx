@@ -1,26 +1,16 @@
-import type { Person } from '@oddjobs/core/api/accounts';
 import type { Booking, Job } from '@oddjobs/core/api/jobs';
 import { otherRole } from '@oddjobs/core/job-flow';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
-import { usePhotoSource } from '../../api/use-photo-source';
 import { useAppNavigation } from '../../navigation/routes';
-import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { HelperCard } from '../helpers/helper-card';
+import { Face } from '../photos/face';
 import { ChatButton } from './chat-button';
 import { usePhoneApps } from '../../ui/use-phone-apps';
-
-function CustomerRow({ customer: { name, photoUrl } }: { customer: Person }) {
-  const { t } = useTranslation();
-  const face = usePhotoSource(photoUrl, 'thumbnail');
-  return (
-    <ListRow title={name || t('common.formerNeighbour')} leading={<Avatar name={name} source={face} />} />
-  );
-}
 
 interface PersonSectionProps {
   job: Job;
@@ -43,7 +33,10 @@ export function PersonSection({ job, booking: { helper, phone }, unreadCount = 0
           }
         />
       ) : (
-        <CustomerRow customer={job.customer} />
+        <ListRow
+          title={job.customer.name || t('common.formerNeighbour')}
+          leading={<Face person={job.customer} />}
+        />
       )}
       <Row wrap>
         {job.matchId !== null && <ChatButton match={{ id: job.matchId, unreadCount }} />}

@@ -1,7 +1,8 @@
 import type { Job } from '@oddjobs/core/api/jobs';
 import { useTranslation } from 'react-i18next';
+import { Divided } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
-import { Divided, Section } from '../../ui/section';
+import { Section } from '../../ui/section';
 import { useSafetyActions } from './use-safety-actions';
 
 export function SafetySection({ job }: { job: Job }) {

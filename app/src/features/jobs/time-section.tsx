@@ -10,16 +10,17 @@ import * as z from 'zod';
 import { showOnForm } from '../../api/show-on-form';
 import { useDevice } from '../../device/device';
 import { Button } from '../../ui/button';
+import { DayAndTimeInput } from '../../ui/day-and-time-input';
 import { FormField } from '../../ui/field';
+import { useFormat } from '../../ui/format';
 import { Notice } from '../../ui/notice';
 import { Section } from '../../ui/section';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { DayAndTimeInput } from '../offers/start-time-input';
 import { plannedTime, suggestedTime } from '../offers/terms';
 import { useProposeTime } from './data';
 import { useOtherName } from './other-person';
-import { useWhen } from './use-when';
+import { useAgreedTime } from './use-agreed-time';
 
 function ProposeTimeSheet({ job, title, onClose }: { job: Job; title: string; onClose: () => void }) {
   const { t } = useTranslation();
@@ -54,18 +55,19 @@ function ProposeTimeSheet({ job, title, onClose }: { job: Job; title: string; on
 /** For a job whose time can still change. */
 export function TimeSection({ job, booking: { proposal, scheduledAt } }: { job: Job; booking: Booking }) {
   const { t } = useTranslation();
-  const when = useWhen();
+  const format = useFormat();
+  const agreed = useAgreedTime(job);
   const name = useOtherName(job);
   const [proposing, setProposing] = useState(false);
   const label = t(scheduledAt || proposal ? 'jobs.time.proposeAnother' : 'jobs.time.propose');
   return (
     <Section title={t('jobs.time.title')}>
-      <Text>{when.agreed(job) ?? t('jobs.time.none')}</Text>
+      <Text>{agreed ?? t('jobs.time.none')}</Text>
       {proposal?.by === job.role && (
         <Notice
           announce
           icon={Hourglass}
-          message={t('jobs.time.waiting', { name, when: when.at(proposal.startsAt) })}
+          message={t('jobs.time.waiting', { name, when: format.dayAndTime(proposal.startsAt) })}
         />
       )}
       <Button variant="secondary" icon={CalendarClock} label={label} onPress={() => setProposing(true)} />

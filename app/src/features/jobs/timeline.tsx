@@ -39,14 +39,14 @@ function Caption({ status, at, align }: Milestone & { align?: 'center' }) {
     <Stack
       accessible
       role="group"
-      aria-label={at ? `${name}, ${format.dayAndTime(at, now)}` : t('jobs.timeline.toCome', { status: name })}
+      aria-label={at ? `${name}, ${format.dayAndTime(at)}` : t('jobs.timeline.toCome', { status: name })}
     >
       <Text variant="label" tone={at ? 'ink' : 'inkSoft'} align={align}>
         {name}
       </Text>
       {at && (
         <Text variant="small" tone="inkSoft" align={align}>
-          {isSameDay(at, now) ? format.time(at) : format.day(at, now)}
+          {isSameDay(at, now) ? format.time(at) : format.day(at)}
         </Text>
       )}
     </Stack>

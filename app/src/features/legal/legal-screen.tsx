@@ -3,12 +3,12 @@ import { wordLegalPage, wordOperatorContact } from '@oddjobs/core/texts/word-leg
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
 import { Header } from '../../ui/header';
-import { Row } from '../../ui/layout';
+import { Divided, Row } from '../../ui/layout';
 import { Link } from '../../ui/link';
 import { ListRow } from '../../ui/list-row';
 import { Loaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
-import { Divided, Section } from '../../ui/section';
+import { Section } from '../../ui/section';
 import { Skeleton } from '../../ui/skeleton';
 import { usePhoneApps } from '../../ui/use-phone-apps';
 import { useOperatorContact } from './data';
@@ -31,7 +31,7 @@ export function LegalScreen({ navigation, route }: ScreenProps<'Legal'>) {
   const { title, sections } = wordLegalPage(t, route.params.page);
   const otherPages = legalPages.filter((page) => page !== route.params.page);
   return (
-    <Screen header={<Header title={title} onBack={() => navigation.goBack()} />}>
+    <Screen header={<Header title={title} />}>
       {sections.map((section) => (
         <LegalSection key={section.heading} {...section} />
       ))}

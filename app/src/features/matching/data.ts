@@ -3,8 +3,11 @@ import type { CategoryId } from '@oddjobs/core/categories';
 import { useRead } from '../../api/use-read';
 import { useWrite, type WriteOptions } from '../../api/use-write';
 
-export const useRequestMatches = (requestId: string) =>
-  useRead(listRequestMatches, { params: { requestId } });
+export const useRequestMatches = (requestId: string | null) =>
+  useRead(listRequestMatches, requestId ? { params: { requestId } } : null);
+
+export const useThread = (matchId: string | null | undefined) =>
+  useRead(getThread, matchId ? { params: { matchId } } : null);
 
 export const useNearbyJobs = (categoryId?: CategoryId) => useRead(listNearbyJobs, { query: { categoryId } });
 

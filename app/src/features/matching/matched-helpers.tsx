@@ -3,15 +3,15 @@ import { formatRupees } from '@oddjobs/core/money';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
 import { SearchingArt } from '../../ui/art/vignettes';
-import { Row, Stack } from '../../ui/layout';
-import { Divided } from '../../ui/section';
+import { Divided, Row, Stack } from '../../ui/layout';
 import { EmptyState } from '../../ui/states';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import { HelperCard } from '../helpers/helper-card';
+import { hasActiveOffer } from '../jobs/comparison';
 import { MatchReasons } from './match-reasons';
 
-function MatchRow({ match: { id, helper, distanceKm, reasons, offer, unreadCount } }: { match: Match }) {
+function MatchedHelper({ match: { id, helper, distanceKm, reasons, offer, unreadCount } }: { match: Match }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const offered = offer?.state === 'Active';
@@ -37,7 +37,7 @@ function MatchRow({ match: { id, helper, distanceKm, reasons, offer, unreadCount
 export function MatchedHelpers({ matches }: { matches: Match[] }) {
   const { t } = useTranslation();
   const available = matches.filter(({ closed }) => !closed);
-  const offers = available.filter(({ offer }) => offer?.state === 'Active').length;
+  const offers = available.filter(hasActiveOffer).length;
   if (available.length === 0) {
     return <EmptyState art={SearchingArt} title={t('matching.nobody')} message={t('matching.keepLooking')} />;
   }
@@ -51,7 +51,7 @@ export function MatchedHelpers({ matches }: { matches: Match[] }) {
       </Text>
       <Divided>
         {available.map((match) => (
-          <MatchRow key={match.id} match={match} />
+          <MatchedHelper key={match.id} match={match} />
         ))}
       </Divided>
     </Stack>

@@ -28,7 +28,6 @@ export function MatchingScreen({ navigation, route }: ScreenProps<'Matching'>) {
       header={
         <Header
           title={t('matching.title')}
-          onBack={() => navigation.goBack()}
           actions={
             <Stack padding="md">
               <Tag tone="info" label={t(`statuses.${status}`)} />

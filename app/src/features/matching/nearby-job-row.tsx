@@ -1,6 +1,5 @@
 import type { NearbyJob } from '@oddjobs/core/api/matching';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../device/device';
 import { useAppNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/button';
 import { useFormat } from '../../ui/format';
@@ -15,13 +14,9 @@ import { useVolunteer } from './data';
 export function NearbyJobRow({ job }: { job: NearbyJob }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { now } = useDevice();
   const navigation = useAppNavigation();
   const volunteer = useVolunteer(job.id, { goOn: () => navigation.navigate('Job', { requestId: job.id }) });
-  const when =
-    job.preferredStart && job.preferredEnd
-      ? format.timeWindow(job.preferredStart, job.preferredEnd, now())
-      : t('requests.when.any');
+  const when = format.timeWindow(job.preferredStart, job.preferredEnd) ?? t('requests.when.any');
 
   return (
     <Stack role="group" aria-label={job.title} style={{ paddingBottom: space.lg }}>

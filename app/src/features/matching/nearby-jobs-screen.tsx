@@ -5,10 +5,9 @@ import type { ScreenProps } from '../../navigation/routes';
 import { SearchingArt } from '../../ui/art/vignettes';
 import { ChoiceChips } from '../../ui/chips';
 import { Header } from '../../ui/header';
-import { Stack } from '../../ui/layout';
+import { Divided, Stack } from '../../ui/layout';
 import { Loaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
-import { Divided } from '../../ui/section';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { useHelperSettings } from '../helpers/data';
@@ -34,11 +33,7 @@ export function NearbyJobsScreen({ navigation }: ScreenProps<'NearbyJobs'>) {
   );
 
   return (
-    <Screen
-      gap="lg"
-      header={<Header title={t('matching.nearby.title')} onBack={() => navigation.goBack()} />}
-      onRefresh={jobs.refresh}
-    >
+    <Screen gap="lg" header={<Header title={t('matching.nearby.title')} />} onRefresh={jobs.refresh}>
       {(categories.length > 1 || filter !== 'all') && (
         <ChoiceChips
           label={t('requests.category')}

@@ -4,18 +4,17 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../device/device';
-import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { useAppNavigation } from '../../navigation/routes';
 import { EarnArt } from '../../ui/art/scenes';
 import { useFormat } from '../../ui/format';
 import { Header } from '../../ui/header';
-import { Stack } from '../../ui/layout';
+import { Divided, Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Loaded } from '../../ui/loaded';
 import { Money } from '../../ui/money';
 import { PagedList } from '../../ui/paged-list';
 import { FixedScreen } from '../../ui/screen';
-import { Divided, Section } from '../../ui/section';
+import { Section } from '../../ui/section';
 import { CategoryStamp } from '../../ui/stamp';
 import { EmptyState } from '../../ui/states';
 import { Tag } from '../../ui/tag';
@@ -69,7 +68,7 @@ function Totals({ earnings }: { earnings: Earnings }) {
 function JobEarningRow({ id, title, categoryId, amountPaise, tipPaise, state, createdAt }: JobEarning) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const day = useFormat().day(createdAt, useDevice().now());
+  const day = useFormat().day(createdAt);
   return (
     <ListRow
       title={title || t('common.removedRequest')}
@@ -85,11 +84,11 @@ function JobEarningRow({ id, title, categoryId, amountPaise, tipPaise, state, cr
   );
 }
 
-export function EarningsScreen({ navigation }: ScreenProps<'Earnings'>) {
+export function EarningsScreen() {
   const { t } = useTranslation();
   const query = useEarnings();
   const jobs = useJobEarnings();
-  const header = <Header title={t('money.earnings.title')} onBack={() => navigation.goBack()} />;
+  const header = <Header title={t('money.earnings.title')} />;
   return (
     <Loaded query={query} header={header}>
       {(earnings) => (

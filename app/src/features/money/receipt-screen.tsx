@@ -7,13 +7,13 @@ import { MoneyHeldArt } from '../../ui/art/scenes';
 import { Button } from '../../ui/button';
 import { useFormat } from '../../ui/format';
 import { Header } from '../../ui/header';
-import { Stack } from '../../ui/layout';
+import { Divided, Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Loaded } from '../../ui/loaded';
 import { Bill, Money } from '../../ui/money';
 import { Panel } from '../../ui/panel';
 import { Screen } from '../../ui/screen';
-import { Divided, Section } from '../../ui/section';
+import { Section } from '../../ui/section';
 import { EmptyState } from '../../ui/states';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
@@ -64,7 +64,7 @@ function ReceiptDetails({ receipt }: { receipt: Receipt }) {
   );
 }
 
-export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>) {
+export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
   const { t } = useTranslation();
   const { share } = usePhoneApps();
   const format = useFormat();
@@ -72,7 +72,7 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>) {
   const text = query.data?.received.length ? receiptText(t, wordReceipt(t, format, query.data)) : undefined;
   return (
     <Screen
-      header={<Header title={t('money.receipt.title')} onBack={() => navigation.goBack()} />}
+      header={<Header title={t('money.receipt.title')} />}
       footer={
         text && (
           <Button

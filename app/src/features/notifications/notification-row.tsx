@@ -1,7 +1,6 @@
 import type { Notification } from '@oddjobs/core/api/notifications';
 import { wordNotification } from '@oddjobs/core/texts/word-notification';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../device/device';
 import { useAppNavigation } from '../../navigation/routes';
 import { useFormat } from '../../ui/format';
 import { Row } from '../../ui/layout';
@@ -14,7 +13,6 @@ import { useOpenNotification } from './use-open-notification';
 
 export function NotificationRow({ notification }: { notification: Notification }) {
   const { t } = useTranslation();
-  const { now } = useDevice();
   const format = useFormat();
   const navigation = useAppNavigation();
   const open = useOpenNotification();
@@ -33,7 +31,7 @@ export function NotificationRow({ notification }: { notification: Notification }
       <Row wrap>
         {unread && <Tag tone="info" label={t('notifications.unread')} />}
         <Text variant="small" tone="inkSoft">
-          {format.ago(notification.createdAt, now())}
+          {format.ago(notification.createdAt)}
         </Text>
       </Row>
     </ListRow>

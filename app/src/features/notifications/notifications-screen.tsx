@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { NoNotificationsArt } from '../../ui/art/vignettes';
 import { Button } from '../../ui/button';
-import { Header } from '../../ui/header';
+import { PlainHeader } from '../../ui/header';
 import { PagedList } from '../../ui/paged-list';
 import { FixedScreen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
@@ -21,7 +21,7 @@ export function NotificationsScreen() {
     <Button variant="quiet" label={t('notifications.markAllRead')} {...markAll.state} onPress={markAll.run} />
   );
   return (
-    <FixedScreen header={<Header title={t('shell.tabs.Notifications')} actions={markAllButton} />}>
+    <FixedScreen header={<PlainHeader title={t('shell.tabs.Notifications')} actions={markAllButton} />}>
       <PagedList
         list={list}
         header={permission && pushNotices[permission]}

@@ -1,7 +1,5 @@
-import { getThread } from '@oddjobs/core/api/matching';
 import { counterOffer, declineOffer, makeOffer, withdrawOffer, type Offer } from '@oddjobs/core/api/offers';
 import { createBookingOrder, type Order } from '@oddjobs/core/api/payments';
-import { useRead } from '../../api/use-read';
 import { useWrite, type WriteOptions } from '../../api/use-write';
 import { useOpenTransfer } from '../money/data';
 import type { Terms } from './terms';
@@ -10,9 +8,6 @@ export interface OfferOnRequest {
   offer: Offer;
   requestId: string;
 }
-
-export const useThread = (matchId: string | null | undefined) =>
-  useRead(getThread, matchId ? { params: { matchId } } : null);
 
 /** Whether the customer has sent money for this offer, which the operator has yet to find. */
 export function useAwaitsTransfer(requestId: string | undefined, offerId: string | undefined) {

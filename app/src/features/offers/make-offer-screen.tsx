@@ -21,7 +21,8 @@ import { Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
-import { useMakeOffer, useThread } from './data';
+import { useThread } from '../matching/data';
+import { useMakeOffer } from './data';
 import { StartTimeInput } from './start-time-input';
 import { activeOffer, canOffer, startingTerms, termsForm, typedPrice } from './terms';
 
@@ -43,7 +44,7 @@ function OfferForm({ thread, header }: { thread: Thread; header: ReactNode }) {
   const { now } = useDevice();
   const format = useFormat();
   const { budgetPaise, preferredStart, preferredEnd } = thread.request;
-  const preferred = preferredStart && preferredEnd && format.timeWindow(preferredStart, preferredEnd, now());
+  const preferred = format.timeWindow(preferredStart, preferredEnd);
   const [replaced] = useState(activeOffer(thread));
 
   const form = useForm({
@@ -103,17 +104,10 @@ function OfferForm({ thread, header }: { thread: Thread; header: ReactNode }) {
   );
 }
 
-export function MakeOfferScreen({ navigation, route }: ScreenProps<'MakeOffer'>) {
+export function MakeOfferScreen({ route }: ScreenProps<'MakeOffer'>) {
   const { t } = useTranslation();
   const query = useThread(route.params.matchId);
-  const header = (
-    <Header
-      title={t('offers.make.title')}
-      subtitle={query.data?.request.title}
-      oneLine
-      onBack={() => navigation.goBack()}
-    />
-  );
+  const header = <Header title={t('offers.make.title')} subtitle={query.data?.request.title} oneLine />;
   return (
     <Loaded query={query} header={header}>
       {(thread) =>

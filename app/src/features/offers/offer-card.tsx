@@ -1,6 +1,5 @@
 import type { Role } from '@oddjobs/core/job-flow';
 import { formatRupees } from '@oddjobs/core/money';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device';
 import { useAppNavigation } from '../../navigation/routes';
@@ -14,7 +13,7 @@ import { CounterNotice } from './counter-notice';
 import { CustomerAnswers } from './customer-answers';
 import { useMakeOffer, type OfferOnRequest } from './data';
 import { EndOfferButton } from './end-offer-button';
-import { OfferFacts } from './offer-facts';
+import { OfferCost, OfferFacts } from './offer-facts';
 import { OfferTag } from './offer-tag';
 import { repriced, stands } from './terms';
 
@@ -71,18 +70,14 @@ interface OfferCardProps extends OfferOnRequest {
   role: Role;
   /** For a screen whose footer has the AcceptCounterButton. */
   withoutAccept?: boolean;
-  /** Goes on top: who made the offer. */
-  children?: ReactNode;
 }
 
-export function OfferCard({ offer, requestId, role, withoutAccept, children }: OfferCardProps) {
-  const { t } = useTranslation();
+export function OfferCard({ offer, requestId, role, withoutAccept }: OfferCardProps) {
   const open = offer.state === 'Active';
   const whoseTurn: Role = offer.counterPaise === null ? 'customer' : 'helper';
   const Actions = role === 'customer' ? CustomerActions : HelperActions;
   return (
     <Panel accent={open && role === whoseTurn} style={open && { paddingBottom: space.xs }}>
-      {children}
       <Stack>
         <Row wrap justify="space-between">
           <Money
@@ -92,14 +87,7 @@ export function OfferCard({ offer, requestId, role, withoutAccept, children }: O
           />
           <OfferTag offer={offer} />
         </Row>
-        {open && (
-          <Text variant="small" tone="inkSoft">
-            {t(`offers.cost.${role}`, {
-              fee: formatRupees(offer.feePaise),
-              total: formatRupees(offer.totalPaise),
-            })}
-          </Text>
-        )}
+        {open && <OfferCost offer={offer} role={role} />}
       </Stack>
       {open && (
         <>

@@ -11,12 +11,13 @@ import { Loaded } from '../../ui/loaded';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
+import { useThread } from '../matching/data';
 import { ClaimNotice } from '../money/claim-notice';
 import { useOpenTransfer } from '../money/data';
 import { PaymentSheet } from '../money/payment-sheet';
 import { useMarkRequestRead } from '../notifications/data';
 import { CustomerAnswers } from './customer-answers';
-import { useAcceptOffer, useAwaitsTransfer, useThread, type Acceptance } from './data';
+import { useAcceptOffer, useAwaitsTransfer, type Acceptance } from './data';
 import { OfferCard } from './offer-card';
 import { OfferToBook } from './offer-to-book';
 import { activeOffer, stands } from './terms';
@@ -75,14 +76,7 @@ export function OfferReviewScreen({ navigation, route }: ScreenProps<'OfferRevie
     <>
       <Screen
         gap="lg"
-        header={
-          <Header
-            title={t('offers.review.title')}
-            subtitle={thread?.request.title}
-            oneLine
-            onBack={() => navigation.goBack()}
-          />
-        }
+        header={<Header title={t('offers.review.title')} subtitle={thread?.request.title} oneLine />}
         footer={mainAction && <Button {...mainAction} />}
         onRefresh={query.refresh}
       >

@@ -3,12 +3,12 @@ import CameraIcon from 'lucide-react-native/icons/camera';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/connection';
-import { usePhotoSource } from '../../api/use-photo-source';
 import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { Row, Stack } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress';
 import { usePhotoPicker } from './use-photo-picker';
+import { useThumbnail } from './use-thumbnail';
 import { useUpload } from './use-upload';
 
 interface AvatarPickerProps {
@@ -23,7 +23,7 @@ interface AvatarPickerProps {
 export function AvatarPicker({ name, value, onChange, onPendingChange }: AvatarPickerProps) {
   const { t } = useTranslation();
   const { call } = useApi();
-  const saved = usePhotoSource(value, 'thumbnail');
+  const saved = useThumbnail(value);
   const [key, setKey] = useState(() => crypto.randomUUID());
   const [unsent, setUnsent] = useState<{ uri: string }>();
 

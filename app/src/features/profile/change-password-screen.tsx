@@ -3,7 +3,6 @@ import { changePassword } from '@oddjobs/core/api/accounts';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { showOnForm } from '../../api/show-on-form';
-import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/button';
 import { useGoBackSaved } from '../../ui/discard-guard';
 import { FooterNote } from '../../ui/footer-note';
@@ -14,7 +13,7 @@ import { showToast } from '../../ui/toast';
 import { NewPasswordField } from '../accounts/fields';
 import { useChangePassword } from './data';
 
-export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
+export function ChangePasswordScreen() {
   const { t } = useTranslation();
   const form = useForm({
     resolver: zodResolver(changePassword.body),
@@ -34,11 +33,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
   );
 
   return (
-    <Screen
-      gap="lg"
-      header={<Header title={t('profile.password.title')} onBack={() => navigation.goBack()} />}
-      footer={footer}
-    >
+    <Screen gap="lg" header={<Header title={t('profile.password.title')} />} footer={footer}>
       <TextField
         control={form.control}
         name="password"

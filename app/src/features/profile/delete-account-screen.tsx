@@ -9,8 +9,8 @@ import { Button } from '../../ui/button';
 import { Header } from '../../ui/header';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
-import { TextField } from '../../ui/text-field';
 import { showToast } from '../../ui/toast';
+import { PasswordField } from '../accounts/fields';
 import { useJobLists } from '../home/data';
 import { LegalSection } from '../legal/legal-section';
 import { useDeleteAccount } from './data';
@@ -36,11 +36,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   );
 
   return (
-    <Screen
-      gap="lg"
-      header={<Header title={t('profile.deletion.title')} onBack={() => navigation.goBack()} />}
-      footer={footer}
-    >
+    <Screen gap="lg" header={<Header title={t('profile.deletion.title')} />} footer={footer}>
       {hasLiveJobs ? (
         <Notice
           tone="warn"
@@ -57,13 +53,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         <LegalSection key={section.heading} {...section} />
       ))}
       {!hasLiveJobs && (
-        <TextField
-          control={form.control}
-          name="password"
-          kind="password"
-          label={t('accounts.fields.password')}
-          hint={t('profile.deletion.passwordHint')}
-        />
+        <PasswordField control={form.control} name="password" hint={t('profile.deletion.passwordHint')} />
       )}
     </Screen>
   );

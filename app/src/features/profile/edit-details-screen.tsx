@@ -5,17 +5,15 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { showOnForm } from '../../api/show-on-form';
 import { useDevice } from '../../device/device';
-import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/button';
 import { DiscardGuard, useGoBackSaved } from '../../ui/discard-guard';
 import { FormField } from '../../ui/field';
 import { Header } from '../../ui/header';
 import { Loaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
-import { TextField } from '../../ui/text-field';
 import { showToast } from '../../ui/toast';
 import { useMe } from '../accounts/data';
-import { BirthdayField, PhoneField } from '../accounts/fields';
+import { BirthdayField, EmailField, NameField, PasswordField, PhoneField } from '../accounts/fields';
 import { AvatarPicker } from '../photos/avatar-picker';
 import { useUpdateDetails } from './data';
 import { detailsSchema, isNewEmail, typedDetails } from './details-form';
@@ -44,26 +42,16 @@ function DetailsForm({ me, header }: { me: User; header: ReactNode }) {
       <FormField control={control} name="photoUrl">
         {(input) => <AvatarPicker name={me.name} onPendingChange={setUploading} {...input} />}
       </FormField>
-      <TextField
-        control={control}
-        name="name"
-        kind="name"
-        label={t('accounts.fields.name')}
-        onNext={() => setFocus('email')}
-      />
-      <TextField
+      <NameField control={control} name="name" onNext={() => setFocus('email')} />
+      <EmailField
         control={control}
         name="email"
-        kind="email"
-        label={t('accounts.fields.email')}
         onNext={() => setFocus(needsPassword ? 'password' : 'phone')}
       />
       {needsPassword && (
-        <TextField
+        <PasswordField
           control={control}
           name="password"
-          kind="password"
-          label={t('accounts.fields.password')}
           hint={t('profile.details.passwordHint')}
           onNext={() => setFocus('phone')}
         />
@@ -75,9 +63,9 @@ function DetailsForm({ me, header }: { me: User; header: ReactNode }) {
   );
 }
 
-export function EditDetailsScreen({ navigation }: ScreenProps<'EditDetails'>) {
+export function EditDetailsScreen() {
   const { t } = useTranslation();
-  const header = <Header title={t('profile.details.title')} onBack={() => navigation.goBack()} />;
+  const header = <Header title={t('profile.details.title')} />;
   return (
     <Loaded query={useMe()} header={header}>
       {(me) => <DetailsForm me={me} header={header} />}

@@ -5,8 +5,9 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
 import { useSession } from '../../session/session';
+import { Divided } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
-import { Divided, Section } from '../../ui/section';
+import { Section } from '../../ui/section';
 import { Segmented } from '../../ui/segmented';
 import { Text } from '../../ui/text';
 

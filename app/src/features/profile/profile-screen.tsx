@@ -1,8 +1,6 @@
 import type { User } from '@oddjobs/core/api/accounts';
 import { useTranslation } from 'react-i18next';
-import { usePhotoSource } from '../../api/use-photo-source';
-import { Avatar } from '../../ui/avatar';
-import { Header } from '../../ui/header';
+import { PlainHeader } from '../../ui/header';
 import { Row, Stack } from '../../ui/layout';
 import { Loaded } from '../../ui/loaded';
 import { Panel } from '../../ui/panel';
@@ -12,16 +10,16 @@ import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { useMe } from '../accounts/data';
 import { HelperInvitation } from '../home/helper-prompts';
+import { Face } from '../photos/face';
 import { HelpingSection, RoleSection } from './helping-section';
 import { LeavingRows } from './leaving-rows';
 import { AboutSection, AccountSection, LanguageSection } from './settings-sections';
 
 function Identity({ me }: { me: User }) {
-  const face = usePhotoSource(me.photoUrl, 'thumbnail');
   return (
     <>
       <Row gap="lg">
-        <Avatar size="lg" name={me.name} source={face} />
+        <Face size="lg" person={me} />
         <Stack grow>
           <Text variant="title" heading={2}>
             {me.name}
@@ -49,7 +47,7 @@ export function ProfileScreen() {
   const { t } = useTranslation();
   const me = useMe();
   return (
-    <Screen header={<Header title={t('shell.tabs.Profile')} />} onRefresh={me.refresh}>
+    <Screen header={<PlainHeader title={t('shell.tabs.Profile')} />} onRefresh={me.refresh}>
       <Loaded query={me} skeleton={<Skeleton rows={2} />}>
         {(user) => <Identity me={user} />}
       </Loaded>

@@ -12,8 +12,9 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
 import { useLanguage, useSession } from '../../session/session';
 import type { IconGlyph } from '../../ui/icon';
+import { Divided } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
-import { Divided, Section } from '../../ui/section';
+import { Section } from '../../ui/section';
 import { Segmented } from '../../ui/segmented';
 import { useDownloadMyData } from './data';
 

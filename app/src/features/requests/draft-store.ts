@@ -27,5 +27,3 @@ export function draftStore(userStorage: StateStorage, photos: Device['photos'], 
     },
   };
 }
-
-export type DraftStore = ReturnType<typeof draftStore>;

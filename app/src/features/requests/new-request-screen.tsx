@@ -12,7 +12,7 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Skeleton } from '../../ui/skeleton';
 import { useJob } from '../jobs/data';
-import { KeptDraftNotice, PostedEarlierNotice } from './kept-draft-notice';
+import { KeptDraftNotice, PostedEarlierNotice } from './draft-notices';
 import { RequestFields } from './request-fields';
 import { Searching } from './searching';
 import { useRequestForm } from './use-request-form';
@@ -71,10 +71,10 @@ function DraftedRequest(props: Props) {
   );
 }
 
-export function NewRequestScreen({ navigation, route: { params } }: ScreenProps<'NewRequest'>) {
+export function NewRequestScreen({ route: { params } }: ScreenProps<'NewRequest'>) {
   const { t } = useTranslation();
   const pastJob = useJob(params?.bookAgainFrom ?? null);
-  const header = <Header title={t('requests.new')} onBack={() => navigation.goBack()} />;
+  const header = <Header title={t('requests.new')} />;
   if (!params?.bookAgainFrom) return <DraftedRequest header={header} categoryId={params?.categoryId} />;
   return (
     <Loaded query={pastJob} header={header}>

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device';
 import { ChoiceChips } from '../../ui/chips';
+import { DayAndTimeInput } from '../../ui/day-and-time-input';
 import { useFormat } from '../../ui/format';
 import { Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { DayAndTimeInput } from '../offers/start-time-input';
 import { firstCustomWindow, quickWindows, startingAt, type TimeWindow } from './time-windows';
 
 interface EndProps {
@@ -73,7 +73,7 @@ export function WindowPicker({ value, onChange }: WindowPickerProps) {
       )}
       {value && named !== 'custom' && (
         <Text variant="small" tone="inkSoft">
-          {format.timeWindow(value.preferredStart, value.preferredEnd, now)}
+          {format.timeWindow(value.preferredStart, value.preferredEnd)}
         </Text>
       )}
     </Stack>

@@ -2,19 +2,17 @@ import type { Booking, Job } from '@oddjobs/core/api/jobs';
 import { formatRupees } from '@oddjobs/core/money';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
-import { usePhotoSource } from '../../api/use-photo-source';
-import { Avatar } from '../../ui/avatar';
 import { Row, Stack } from '../../ui/layout';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
+import { Face } from '../photos/face';
 
 /** Who did what, and that they are paid. */
 export function ReviewIntro({ job, booking: { helper, payment } }: { job: Job; booking: Booking }) {
   const { t } = useTranslation();
-  const face = usePhotoSource(helper.photoUrl, 'thumbnail');
   return (
     <Row gap="md">
-      <Avatar size="lg" name={helper.name} source={face} />
+      <Face size="lg" person={helper} />
       <Stack grow gap="xs">
         <Stack>
           <Text variant="heading">{helper.name || t('common.formerNeighbour')}</Text>

@@ -68,7 +68,6 @@ function ReviewAndTipForm({ job, booking, tipOnly = false }: FormProps) {
       header={
         <Header
           title={t(tipOnly ? 'jobs.review.tip' : 'reviews.title')}
-          onBack={() => navigation.goBack()}
           actions={!unsaved && <Button variant="quiet" label={t('common.skip')} onPress={goHome} />}
         />
       }
@@ -93,9 +92,9 @@ function ReviewAndTipForm({ job, booking, tipOnly = false }: FormProps) {
   );
 }
 
-export function ReviewScreen({ navigation, route: { params } }: ScreenProps<'Review'>) {
+export function ReviewScreen({ route: { params } }: ScreenProps<'Review'>) {
   const { t } = useTranslation();
-  const header = <Header title={t('reviews.title')} onBack={() => navigation.goBack()} />;
+  const header = <Header title={t('reviews.title')} />;
   return (
     <Loaded query={useJob(params.requestId)} header={header}>
       {(job) => job.booking && <ReviewAndTipForm job={job} booking={job.booking} tipOnly={params.tipOnly} />}

@@ -1,10 +1,7 @@
 import type { Person } from '@oddjobs/core/api/accounts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePhotoSource } from '../../api/use-photo-source';
-import type { ScreenProps } from '../../navigation/routes';
 import { AllDoneArt } from '../../ui/art/vignettes';
-import { Avatar } from '../../ui/avatar';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { useFormat } from '../../ui/format';
 import { Header } from '../../ui/header';
@@ -14,12 +11,12 @@ import { FixedScreen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
+import { Face } from '../photos/face';
 import { useBlockedPeople, useUnblock } from './data';
 
 function BlockedRow({ person }: { person: Person & { createdAt: string } }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const face = usePhotoSource(person.photoUrl, 'thumbnail');
   const [asking, setAsking] = useState(false);
   const name = person.name || t('common.formerNeighbour');
   const unblock = useUnblock(person.id, {
@@ -30,7 +27,7 @@ function BlockedRow({ person }: { person: Person & { createdAt: string } }) {
       <ListRow
         title={name}
         subtitle={t('safety.blocked.since', { date: format.date(person.createdAt) })}
-        leading={<Avatar name={person.name} source={face} />}
+        leading={<Face person={person} />}
         trailing={
           <Text variant="strong" tone="accent">
             {t('safety.unblock.action')}
@@ -50,10 +47,10 @@ function BlockedRow({ person }: { person: Person & { createdAt: string } }) {
   );
 }
 
-export function BlockedPeopleScreen({ navigation }: ScreenProps<'BlockedPeople'>) {
+export function BlockedPeopleScreen() {
   const { t } = useTranslation();
   return (
-    <FixedScreen header={<Header title={t('safety.blocked.title')} onBack={() => navigation.goBack()} />}>
+    <FixedScreen header={<Header title={t('safety.blocked.title')} />}>
       <PagedList
         list={useBlockedPeople()}
         renderItem={(person) => <BlockedRow person={person} />}

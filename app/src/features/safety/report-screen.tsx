@@ -1,13 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { report, reportReasons } from '@oddjobs/core/api/safety';
-import { otherRole } from '@oddjobs/core/job-flow';
 import { lengths } from '@oddjobs/core/limits';
 import Siren from 'lucide-react-native/icons/siren';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { showOnForm } from '../../api/show-on-form';
-import type { Routes, ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/button';
 import { DiscardGuard } from '../../ui/discard-guard';
 import { FormField } from '../../ui/field';
@@ -18,20 +17,13 @@ import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { RadioList } from '../../ui/toggles';
 import { EMERGENCY_NUMBER, usePhoneApps } from '../../ui/use-phone-apps';
-import { useThread } from '../offers/data';
 import { useReport } from './data';
 import { ReportSent } from './report-sent';
-
-function useAuthor({ subject, person }: Routes['Report']) {
-  const { data: thread } = useThread(subject.kind === 'message' ? subject.matchId : null);
-  return person ?? thread?.[otherRole(thread.role)];
-}
 
 export function ReportScreen({ navigation, route }: ScreenProps<'Report'>) {
   const { t } = useTranslation();
   const { dial } = usePhoneApps();
-  const { subject } = route.params;
-  const author = useAuthor(route.params);
+  const { subject, person } = route.params;
   const [sent, setSent] = useState(false);
   const form = useForm({
     resolver: zodResolver(report.body.pick({ reason: true, details: true })),
@@ -40,13 +32,13 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>) {
   const send = useReport({ onDone: () => setSent(true), onError: showOnForm(form) });
   const submit = form.handleSubmit((typed) => send.run({ ...typed, subject }));
   const leave = () => navigation.goBack();
-  const header = <Header title={t(`safety.report.titles.${subject.kind}`)} onBack={leave} />;
+  const header = <Header title={t(`safety.report.titles.${subject.kind}`)} />;
   const reasons = reportReasons.map((value) => ({ value, label: t(`safety.report.reasons.${value}`) }));
 
   if (sent) {
     return (
       <Screen key="sent" header={header} footer={<Button label={t('common.done')} onPress={leave} />}>
-        <ReportSent author={author} />
+        <ReportSent author={person} />
       </Screen>
     );
   }

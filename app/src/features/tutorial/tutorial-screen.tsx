@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import type { ScreenProps } from '../../navigation/routes';
 import { AgreePriceArt, EarnArt, MoneyHeldArt, PostJobArt } from '../../ui/art/scenes';
 import { Button } from '../../ui/button';
-import { Header } from '../../ui/header';
+import { PlainHeader } from '../../ui/header';
 import { Stack } from '../../ui/layout';
 import { Pager } from '../../ui/pager';
 import { FixedScreen } from '../../ui/screen';
@@ -54,7 +54,7 @@ export function TutorialScreen({ navigation }: ScreenProps<'Tutorial'>) {
 
   return (
     <FixedScreen
-      header={<Header title={t('tutorial.title')} actions={skip} />}
+      header={<PlainHeader title={t('tutorial.title')} actions={skip} />}
       footer={<Button {...onward} />}
     >
       <Pager index={index} onChange={setIndex}>

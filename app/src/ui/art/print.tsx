@@ -5,7 +5,7 @@ import { printInks } from '../palette';
 import { useTheme } from '../theme';
 import { dot, flower } from './motifs';
 
-export type Ink = keyof typeof printInks;
+type Ink = keyof typeof printInks;
 
 const textures = {
   dots: { size: 6, d: dot(1.5, 1.5, 0.8) + dot(4.5, 4.5, 0.8), ink: 'indigo' },

@@ -28,8 +28,6 @@ export const offers = {
     preferred: 'The customer prefers: {{when}}',
     addTime: 'Add a time',
     removeTime: 'Remove the time',
-    day: 'Day',
-    timeOfDay: 'Time',
     replaces: 'This replaces your offer of {{amount}}.',
     lasts: 'An offer stays open for 48 hours. You can withdraw it until it is booked.',
     send: 'Send offer',

@@ -22,6 +22,8 @@ export const ui = {
   photoPosition: 'Photo {{position}} of {{total}}',
   previousPhoto: 'Previous photo',
   nextPhoto: 'Next photo',
+  day: 'Day',
+  timeOfDay: 'Time',
   today: 'Today',
   yesterday: 'Yesterday',
   tomorrow: 'Tomorrow',

@@ -31,8 +31,6 @@ export const offers: Translation<typeof english> = {
     preferred: 'ग्राहक की पसंद: {{when}}',
     addTime: 'समय जोड़ें',
     removeTime: 'समय हटाएँ',
-    day: 'दिन',
-    timeOfDay: 'समय',
     replaces: 'यह आपके {{amount}} के ऑफ़र की जगह लेगा।',
     lasts: 'ऑफ़र 48 घंटे खुला रहता है। बुकिंग होने तक आप इसे वापस ले सकते हैं।',
     send: 'ऑफ़र भेजें',

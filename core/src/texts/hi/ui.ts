@@ -25,6 +25,8 @@ export const ui: Translation<typeof english> = {
   photoPosition: '{{total}} में से फ़ोटो {{position}}',
   previousPhoto: 'पिछली फ़ोटो',
   nextPhoto: 'अगली फ़ोटो',
+  day: 'दिन',
+  timeOfDay: 'समय',
   today: 'आज',
   yesterday: 'बीता कल',
   tomorrow: 'कल ({{date}})',

@@ -4,7 +4,7 @@ import { categoryIds } from '@oddjobs/core/categories';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormField } from '../../../ui/field';
-import { Divided } from '../../../ui/section';
+import { Divided } from '../../../ui/layout';
 import { CategoryStamp } from '../../../ui/stamp';
 import { Checkbox } from '../../../ui/toggles';
 import { useSaveCategories } from '../data';

@@ -7,6 +7,7 @@ import { Stack } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
 import { Segmented } from '../../../ui/segmented';
 import { TextField } from '../../../ui/text-field';
+import { PasswordField } from '../../accounts/fields';
 import { useSavePayout } from '../data';
 import { savingOptions, type StepProps } from './step';
 import { StepScreen } from './step-screen';
@@ -82,11 +83,9 @@ export function PayoutStep({ me, settings: { payoutMasked }, frame }: StepProps)
           />
         </Stack>
         {isChange && (
-          <TextField
+          <PasswordField
             control={control}
             name="password"
-            kind="password"
-            label={t('accounts.fields.password')}
             hint={t('helpers.payout.passwordHint')}
             onDone={submit}
           />

@@ -2,6 +2,7 @@ import { uploadPhoto } from '@oddjobs/core/api/photos';
 import { refuse } from '@oddjobs/core/errors';
 import { limits } from '@oddjobs/core/limits';
 import type { Feature } from '../../context';
+import { sweepSpool } from '../../platform/media/spool';
 import { receivePhoto, sweepPhotos } from './files';
 import { photoUrlOf } from './uploads';
 
@@ -24,5 +25,5 @@ export const photos: Feature = {
       return receivePhoto(context, userId, photoUrlOf(params), request.raw);
     });
   },
-  sweeps: [sweepPhotos],
+  sweeps: [sweepPhotos, sweepSpool],
 };

@@ -1,12 +1,9 @@
-import { randomUUID } from 'node:crypto';
-import { rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { refuse } from '@oddjobs/core/errors';
 import { limits } from '@oddjobs/core/limits';
 import pLimit from 'p-limit';
 import sharp, { type Metadata } from 'sharp';
+import { spool } from './spool';
 
 // Only the decoders of formats that phones produce ever see a user's bytes.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -46,12 +43,4 @@ async function* withinLimit(upload: Readable) {
 }
 
 /** Decodes an upload and encodes it afresh: upright, within the size limits, and with no metadata. */
-export async function cleanPhoto(upload: Readable) {
-  const file = join(tmpdir(), `oddjobs-upload-${randomUUID()}`);
-  try {
-    await writeFile(file, withinLimit(upload), { mode: 0o600 });
-    return await reencode(file);
-  } finally {
-    await rm(file, { force: true });
-  }
-}
+export const cleanPhoto = (upload: Readable) => spool(withinLimit(upload), reencode);

@@ -8,7 +8,7 @@ const count = z.coerce.number().int().min(0);
 
 const schema = z.object({
   DATABASE_URL: z.url('Set it to postgres://user:password@host:5432/database'),
-  DATABASE_POOL_SIZE: count.min(4).default(10),
+  DATABASE_POOL_SIZE: count.min(4).default(16),
   DATABASE_TIMEOUT_MS: count.default(5000),
   ENCRYPTION_KEY: z
     .string('Set it to the output of `openssl rand -hex 32`')

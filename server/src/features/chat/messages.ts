@@ -9,8 +9,8 @@ import { findOwnMatch, hasParty } from '../matching/match';
 import { clearUnreadMessages, signalChange } from '../notifications/notify';
 
 export const showMessage = (message: Selectable<Messages>) => ({
-  ...message,
   removed: message.text === null && message.photoUrl === null,
+  ...message,
 });
 
 const ownMessage = prepared((db, $: Slots<{ userId: string; matchId: string; messageId: string }>) =>

@@ -41,13 +41,12 @@ const insertMessage = prepared((db, $: Slots<Draft>) =>
         .columns(['matchId', 'seq', 'id', 'senderId', 'text', 'photoUrl', 'sentAt'])
         .expression(
           sql`select id, message_count, ${$.key}, ${$.senderId}, ${$.text}, ${$.photoUrl}, ${$.now} from thread`,
-        )
-        .returningAll(),
+        ),
     )
     .with('notification', () => countUnreadMessage(db, $.senderId, $.now))
-    .selectFrom(['message', 'thread', 'notification'])
-    .selectAll(['message', 'notification'])
-    .select('channel'),
+    .selectFrom(['thread', 'notification'])
+    .selectAll('notification')
+    .select(['channel', 'messageCount as seq']),
 );
 
 async function store(context: Context, draft: Draft) {
@@ -64,10 +63,11 @@ async function store(context: Context, draft: Draft) {
 function signalMessage(
   context: Context,
   { matchId, key }: Draft,
-  { channel, ...notification }: { channel: string } & Parameters<typeof announce>[1],
+  stored: { channel: string } & Parameters<typeof announce>[1],
 ) {
+  const { channel } = stored;
   context.signals.publish(channel, { type: 'message', channel, matchId, messageId: key });
-  announce(context, notification);
+  announce(context, stored);
 }
 
 /** Nothing was stored: this is a repeat, or the thread takes no message from this sender. */
@@ -88,7 +88,7 @@ export async function sendMessage(
   matchId: string,
   body: Body<typeof api.sendMessage>,
 ) {
-  const draft = { ...body, senderId, matchId, now: context.clock.now() };
+  const draft = { senderId, matchId, now: context.clock.now(), ...body };
   const [stored] = await store(context, draft).catch((error: unknown) => {
     if (violates(error, 'messages_pkey')) return [];
     throw error;
@@ -96,7 +96,8 @@ export async function sendMessage(
   if (!stored) return repeatOrRefuse(context, draft);
 
   signalMessage(context, draft, stored);
-  return showMessage(stored);
+  const { key: id, text, photoUrl, now: sentAt } = draft;
+  return showMessage({ id, matchId, seq: stored.seq, senderId, text, photoUrl, sentAt, readAt: null });
 }
 
 export async function issueChatUpload(context: Context, ownerId: string, matchId: string, key: string) {

@@ -11,6 +11,8 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 types.setTypeParser(pg.types.builtins.DATE, String);
+// V8 reads PostgreSQL's timestamps several times faster than pg's own parser, which also handles years BC.
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text));
 
 export interface DatabaseSettings {
   url: string;

@@ -33,11 +33,8 @@ export function pagedQuery<Values extends object, Tables, From extends keyof Tab
   );
 
   return async (db: Database, values: Values, { cursor, limit }: PageQuery) => {
-    const bounds: Bounds = {
-      beforeTime: cursor?.createdAt ?? 'infinity',
-      beforeId: cursor?.id ?? LAST_ID,
-      rows: limit + 1,
-    };
-    return toPage(await run(db, { ...values, ...bounds }), limit);
+    const beforeTime = cursor?.createdAt ?? 'infinity';
+    const beforeId = cursor?.id ?? LAST_ID;
+    return toPage(await run(db, { beforeTime, beforeId, rows: limit + 1, ...values }), limit);
   };
 }

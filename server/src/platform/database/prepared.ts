@@ -26,6 +26,7 @@ export function prepared<Values extends object, Row>(
     const parameters = compiled.parameters.map((parameter) =>
       parameter instanceof Slot ? values[parameter.name as keyof Values] : parameter,
     );
-    return (await db.executeQuery<Row>({ ...compiled, parameters })).rows;
+    const { query, queryId } = compiled;
+    return (await db.executeQuery<Row>({ query, queryId, sql: compiled.sql, parameters })).rows;
   };
 }

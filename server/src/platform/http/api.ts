@@ -63,7 +63,8 @@ export function createRoute(http: FastifyInstance, { admitUser, admitPublicWrite
       onRequest: endpoint.public ? limitStrangers : requireSignIn,
       handler: async (request, reply) => {
         const { caller, params, query, body } = request;
-        const result = await handle({ ...caller, params, query, body, request, reply } as never);
+        // On hot paths a spread goes last: V8 is many times slower to add properties after one.
+        const result = await handle({ params, query, body, request, reply, ...caller } as never);
         return endpoint.response || Buffer.isBuffer(result) ? result : reply.code(204).send();
       },
     });

@@ -21,6 +21,7 @@ begin
 end $$;
 
 -- One index for each of the ranking's score floors. A test holds the two lists together.
+-- Each carries all that a score needs, since neighbours lie together here and far apart in the table.
 do $$
 declare
   score_floor numeric;
@@ -29,6 +30,7 @@ begin
     execute format(
       'create index %I on helper_profiles
          using gist (reach_box(home_lat, home_lng, radius_km, rating_avg, jobs_completed, %2$s))
+         include (user_id, active, categories, home_lat, home_lng, radius_km, rating_avg, jobs_completed)
          where active and match_score(0, radius_km, rating_avg, jobs_completed, 0) >= %2$s',
       'helper_reach_' || round(score_floor * 100), score_floor);
   end loop;

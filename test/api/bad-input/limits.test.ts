@@ -55,8 +55,8 @@ describe('sizes', () => {
 
   test.for([
     ['png', { progressive: true, compressionLevel: 1 }, 'photoTooLarge'],
-    ['jpeg', { progressive: true, chromaSubsampling: '4:4:4' }, 'photoTooLarge'],
-    ['jpeg', { progressive: true }, 'ok'],
+    ['jpeg', { progressive: true }, 'photoTooLarge'],
+    ['jpeg', { progressive: false }, 'ok'],
   ])('one row over 4096 × 4096, a %s of %j is %s', async ([format, options, expected]) => {
     const create = { width: 4096, height: 4097, channels: 3, background: 'green' };
     const bytes = await sharp({ create }).toFormat(format, options).toBuffer();

@@ -20,9 +20,8 @@ const toJpeg = (source: string | Buffer, edge: number) =>
     .jpeg()
     .toBuffer();
 
-/** These are decoded whole, not in strips: 50 megapixels of interlaced PNG take 400 MB. */
-const isBulky = ({ format, isProgressive, chromaSubsampling }: Metadata) =>
-  format === 'heif' || (isProgressive && chromaSubsampling !== '4:2:0');
+/** These are decoded whole, not in strips, which at 50 megapixels takes 150 to 400 MB. */
+const isBulky = ({ format, isProgressive }: Metadata) => format === 'heif' || isProgressive;
 
 async function reencode(file: string) {
   const unreadable = () => refuse('notAPhoto');

@@ -16,6 +16,9 @@ const findCallers = prepared((db, $: Slots<{ tokenHashes: readonly Buffer[]; now
     .where('expiresAt', '>', $.now),
 );
 
+/** Lets the event loop read its sockets once more, which costs an idle server microseconds. */
+const afterNextPoll = (run: () => void) => setImmediate(() => setImmediate(run));
+
 /** Calls that arrive together share one query. Nothing is cached, so a sign-out holds from the next call on. */
 export function createAdmission({ db, clock, rates }: Pick<Context, 'db' | 'clock' | 'rates'>): AdmitUser {
   const callers = new DataLoader(
@@ -23,7 +26,7 @@ export function createAdmission({ db, clock, rates }: Pick<Context, 'db' | 'cloc
       const found = await findCallers(db, { tokenHashes, now: clock.now() });
       return tokenHashes.map((asked) => found.find(({ tokenHash }) => tokenHash.equals(asked)));
     },
-    { cache: false, maxBatchSize: 50, batchScheduleFn: setImmediate },
+    { cache: false, maxBatchSize: 50, batchScheduleFn: afterNextPoll },
   );
 
   return async (token) => {

@@ -34,6 +34,8 @@ const requestsWith = (statuses: readonly Status[]) =>
           .select(sql<number>`count(*) filter (where state = 'Offered')::int`.as('offerCount'))
           .whereRef('matches.requestId', '=', 'requests.id')
           .where('closedAt', 'is', null)
+          // An ended job's matches are all closed, and need not be read to find that out.
+          .where((eb) => eb.not(statusIn(endedStatuses)))
           .as('interest'),
       )
       .select(['requests.id', 'requests.createdAt', 'users.name as helperName', 'matchCount', 'offerCount'])

@@ -28,8 +28,8 @@ export const connectionConfig = ({ url, timeoutMs }: DatabaseSettings): pg.Clien
   // A stalled connection never delivers PostgreSQL's own timeout, and must not keep its locks.
   query_timeout: timeoutMs * 1.5,
   idle_in_transaction_session_timeout: timeoutMs * 3,
-  // Compiling takes longer than any of our queries runs.
-  options: '-c jit=off',
+  // Compiling takes longer than any of our queries runs, and the stock page cost is a spinning disk's.
+  options: '-c jit=off -c random_page_cost=1.1',
 });
 
 export function createPool(config: pg.PoolConfig) {

@@ -27,13 +27,11 @@ const socketOptions = { maxPayload: limits.socketFrameBytes, closeTimeout: 2000 
 
 /** Names the route and not the URL, which can hold a typed address or a position. */
 const logAnswer: onResponseHookHandler = (request, { statusCode: status, elapsedTime }, done) => {
-  const line = {
-    method: request.method,
-    route: request.routeOptions.url,
-    status,
-    ms: Math.round(elapsedTime),
-  };
-  request.log[status >= 400 || elapsedTime > SLOW_MS ? 'info' : 'debug'](line, 'Answered');
+  const { log, method } = request;
+  const level = status >= 400 || elapsedTime > SLOW_MS ? 'info' : 'debug';
+  if (level === 'info' || log.level === level) {
+    log[level]({ method, route: request.routeOptions.url, status, ms: Math.round(elapsedTime) }, 'Answered');
+  }
   done();
 };
 

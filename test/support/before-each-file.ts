@@ -1,0 +1,3 @@
+import { restartSpots } from './scenes';
+
+restartSpots();

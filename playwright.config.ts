@@ -18,7 +18,7 @@ export default defineConfig({
   outputDir: (process.env.BROWSER_RESULTS ??= inProject(`test-results/${process.pid}`)),
   globalSetup: inProject('test/browser/support/set-up.ts'),
   fullyParallel: true,
-  workers: 2,
+  workers: 3,
   forbidOnly: Boolean(process.env.CI),
   retries: 0,
   timeout: 90_000,

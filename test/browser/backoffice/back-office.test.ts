@@ -90,6 +90,7 @@ test('a dispute ends in a split, which both people see', async ({ server, office
   await link(office, 'Audit').click();
   await expect(office.getByRole('row', { name: /Half of the work was done/ })).toContainText('Meera Nair');
   await button(office, 'Sign out').click();
+  await expect(heading(office, 'Sign in')).toBeVisible();
   await office.goBack();
   await expect(heading(office, 'Sign in')).toBeVisible();
 });

@@ -30,7 +30,7 @@ export function announce({ signals, nudgePushes }: Context, { userId, requestId,
   if (pushAt) nudgePushes();
 }
 
-/** Money and reports outlive an account, whose list of notifications must stay empty. */
+/** Money and reports outlive an account, whose notifications must stay erased. The lock waits out a deletion. */
 const insertNotices = prepared((db, $: Slots<{ json: string; now: Date }>) =>
   db
     .insertInto('notifications')
@@ -50,7 +50,7 @@ const insertNotices = prepared((db, $: Slots<{ json: string; now: Date }>) =>
         select notice.*, ${$.now}, ${pushAt(sql`"userId"`, $.now)}
         from json_to_recordset(${$.json}) as notice (
           "userId" uuid, kind text, "requestId" uuid, "matchId" uuid, "actorId" uuid, "amountPaise" bigint, note text)
-        where (select deleted_at from users where id = "userId") is null`,
+        where (select deleted_at from users where id = "userId" for key share) is null`,
     )
     .returning(['userId', 'requestId', 'pushAt']),
 );

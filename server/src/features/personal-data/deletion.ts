@@ -43,6 +43,8 @@ async function eraseContent(tx: Tx, userId: string) {
 }
 
 async function eraseIdentity({ db, now }: Tx, userId: string) {
+  // Waits for notifications that are being written. Taken any sooner, this lock would deadlock with a booking.
+  await db.selectFrom('users').select('id').where('id', '=', userId).forUpdate().execute();
   await db.deleteFrom('notifications').where('userId', '=', userId).execute();
   await db.deleteFrom('passwordResets').where('userId', '=', userId).execute();
   await db.deleteFrom('blocks').where('blockerId', '=', userId).execute();
